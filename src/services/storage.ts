@@ -1,0 +1,6 @@
+/** Every write replaces the key's whole value. Any call may reject. */
+export interface KeyValueStorage {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+}
