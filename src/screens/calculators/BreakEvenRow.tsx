@@ -1,0 +1,39 @@
+import { useState } from 'react';
+import { Card } from '@/components/layout/Card';
+import { ListRow } from '@/components/layout/ListRow';
+import { BREAK_EVEN, solvedPrice, solvePrice } from '@/logic/sale/solve';
+import type { LiveForm } from '@/state/useForm';
+import { adviceText } from '@/wording/calculators';
+import { PriceAdviceSheet } from './PriceAdviceSheet';
+
+export function BreakEvenRow({
+  live: { format, reading, edit, demandInputs },
+}: {
+  live: LiveForm<'margin' | 'delivery'>;
+}) {
+  const [open, setOpen] = useState(false);
+  const order = reading.inputs;
+  const breakEven = order && solvedPrice(solvePrice(order, BREAK_EVEN, format.decimals));
+  return (
+    <Card>
+      <ListRow
+        icon="options-outline"
+        label={adviceText.open}
+        detail={adviceText.breakEvenPrice}
+        value={format.money(breakEven)}
+        valueInk="text"
+        valueId="result-break-even"
+        onPress={() => setOpen(Boolean(demandInputs()))}
+      />
+      {open && order && (
+        <PriceAdviceSheet
+          order={order}
+          breakEven={breakEven}
+          format={format}
+          onApply={(price) => edit({ price })}
+          onClose={() => setOpen(false)}
+        />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,110 @@
+import { router, useNavigation } from 'expo-router';
+import { type ReactNode, useEffect, useState } from 'react';
+import { Button, ButtonRow, TextButton } from '@/components/layout/Buttons';
+import { Notice } from '@/components/layout/Notice';
+import { PinnedResult } from '@/components/results/PinnedResult';
+import { ResultCard } from '@/components/results/ResultCard';
+import { calculatorFor } from '@/logic/calculators';
+import type { CalculatorType } from '@/logic/records/data';
+import { calculatorReport } from '@/logic/report/report';
+import { useWorkspace } from '@/state/hooks';
+import type { LiveForm } from '@/state/useForm';
+import { frameText, typeNames } from '@/wording/calculators';
+import { commonText } from '@/wording/common';
+import { nextStep } from '@/wording/fields';
+import { reportText } from '@/wording/report';
+import { ShareButtons } from '../report/ShareButtons';
+import { Page } from '../shell/Page';
+import { SaveSheet } from './SaveSheet';
+import { openItem } from './useCalculator';
+
+interface Props<Type extends CalculatorType> {
+  live: LiveForm<Type>;
+  children: ReactNode;
+}
+
+/** All that the six calculators share: the result, Clear, help, and the Save, PDF and Share bar. */
+export function CalculatorFrame<Type extends CalculatorType>({ live, children }: Props<Type>) {
+  const { type, item, slot, isEdited, format, reading, demandInputs } = live;
+  const { drafts, toasts } = useWorkspace();
+  const navigation = useNavigation();
+  const [saving, setSaving] = useState(false);
+  const [resumed, setResumed] = useState(Boolean(item) && isEdited);
+  if (resumed && !isEdited) setResumed(false);
+  const outcome = calculatorFor(type).describe(reading.inputs, format);
+
+  // Leaving a saved item drops its changes, so that History always reopens what it lists.
+  useEffect(() => {
+    if (!item) return;
+    return navigation.addListener('beforeRemove', () => {
+      const changes = drafts.store.getState()[item.id];
+      if (!changes) return;
+      drafts.put(item.id, undefined);
+      toasts.show({
+        message: frameText.leftUnsaved(item.name),
+        undo() {
+          drafts.put(item.id, changes);
+          openItem(item);
+        },
+      });
+    });
+  }, [navigation, item, drafts, toasts]);
+
+  function clear() {
+    const cleared = drafts.store.getState()[slot];
+    drafts.put(slot, undefined);
+    router.setParams({ id: undefined });
+    toasts.show({
+      message: drafts.store.getState()[type] ? frameText.backToDraft : frameText.cleared,
+      undo() {
+        drafts.put(slot, cleared);
+        if (navigation.isFocused()) router.setParams({ id: item?.id });
+      },
+    });
+  }
+
+  function buildReport() {
+    const inputs = demandInputs();
+    return inputs && calculatorReport(type, inputs, format, item?.name);
+  }
+
+  const preview = () =>
+    demandInputs() &&
+    router.navigate({ pathname: '/report', params: item ? { type, id: item.id } : { type } });
+
+  return (
+    <Page
+      title={typeNames[type]}
+      subtitle={item && (isEdited ? frameText.edited(item.name) : item.name)}
+      help={type}
+      headerActions={<TextButton label={frameText.clear} onPress={clear} />}
+      pinned={<PinnedResult outcome={outcome} />}
+      footer={
+        <ButtonRow>
+          <Button
+            kind="filled"
+            icon="bookmark-outline"
+            label={commonText.save}
+            onPress={() => setSaving(Boolean(demandInputs()))}
+          />
+          <ShareButtons buildReport={buildReport} />
+        </ButtonRow>
+      }
+    >
+      {resumed && (
+        <Notice text={frameText.resumed}>
+          <TextButton label={frameText.revert} onPress={() => drafts.put(slot, undefined)} />
+        </Notice>
+      )}
+      <ResultCard
+        outcome={outcome}
+        prompt={nextStep(reading)}
+        actions={<TextButton icon="document-text-outline" label={reportText.open} onPress={preview} />}
+      />
+      {children}
+      {saving && reading.inputs && (
+        <SaveSheet live={live} inputs={reading.inputs} onClose={() => setSaving(false)} />
+      )}
+    </Page>
+  );
+}

@@ -1,0 +1,49 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { Chip, ChipStrip } from '@/components/fields/Chips';
+import { useCardStyles } from '@/components/layout/Card';
+import { inCurrency } from '@/logic/numbers/currencies';
+import type { Formatter } from '@/logic/numbers/format';
+import type { PlatformProfile } from '@/logic/records/data';
+import type { ChargesForm, FeeForm } from '@/logic/records/forms';
+import { formUsesProfile, profileFeeForms, replaceFees } from '@/logic/sale/profiles';
+import { useStored, useWorkspace } from '@/state/hooks';
+import type { EditForm } from '@/state/useForm';
+import { profileText } from '@/wording/settings';
+import { ProfileSheet } from '../settings/ProfileSheet';
+
+interface Props {
+  fees: FeeForm[];
+  format: Formatter;
+  edit: EditForm<ChargesForm>;
+}
+
+export function ProfileChips({ fees, format, edit }: Props) {
+  const { toasts } = useWorkspace();
+  const profiles = useStored('profiles');
+  const card = useCardStyles();
+  const [adding, setAdding] = useState(false);
+
+  function apply(profile: PlatformProfile) {
+    if (inCurrency(profile, format.currency))
+      edit((form) => ({ fees: replaceFees(form.fees, profileFeeForms(profile, format)) }));
+    else toasts.fail(profileText.otherCurrency(profile.name, profile.currency, format.currency));
+  }
+
+  return (
+    <View style={[card.row, card.strip]}>
+      <ChipStrip>
+        {profiles.map((profile) => (
+          <Chip
+            key={profile.id}
+            label={profile.name}
+            chosen={formUsesProfile(fees, profile, format)}
+            onPress={() => apply(profile)}
+          />
+        ))}
+        <Chip icon="add" label={profileText.add} onPress={() => setAdding(true)} />
+      </ChipStrip>
+      {adding && <ProfileSheet currency={format.currency} onSaved={apply} onClose={() => setAdding(false)} />}
+    </View>
+  );
+}
