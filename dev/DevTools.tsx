@@ -11,9 +11,15 @@ import { ListRow } from '@/components/layout/ListRow';
 import { Sheet } from '@/components/layout/Sheet';
 import { PaletteContext } from '@/components/themed';
 import { useDevicePalette } from '@/screens/shell/AppStack';
+import { largeHistory } from './largeHistory';
 import { ACCOUNT_KEY, type LocalBilling, PURCHASE_OUTCOMES } from './localBilling';
-import { SAMPLES } from './samples';
+import { cafeSample, shopSample } from './samples';
 
+const SAMPLES = {
+  'Load a café': () => cafeSample(),
+  'Load an online shop': () => shopSample(),
+  'Load 2,500 items': () => largeHistory(2500),
+};
 const OUTCOME_LABELS = {
   owned: 'Complete the purchase',
   pending: 'Leave it pending',

@@ -185,5 +185,3 @@ export function shopSample(): StoredData {
     simulation: simulate({ 'stoneware-mug': 60, 'linen-apron': 25, 'soy-candle': 40 }, 900, 5, 'USD'),
   };
 }
-
-export const SAMPLES = { 'Load a café': cafeSample, 'Load an online shop': shopSample };
