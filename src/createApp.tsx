@@ -6,6 +6,7 @@ import { ExpoRoot } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { type PropsWithChildren, useEffect, useState } from 'react';
 import { AppState } from 'react-native';
+import { routes } from './routes';
 import type { Services } from './services';
 import { WorkspaceContext } from './state/hooks';
 import { createWorkspace } from './state/workspace';
@@ -20,7 +21,6 @@ export function createApp(services: Services) {
     loadAsync({ [fonts.regular]: Inter_400Regular, [fonts.strong]: Inter_600SemiBold, ...Ionicons.font }),
     workspace.load(),
   ]);
-  const routes = require.context('../app', true, /\.tsx$/);
 
   return function Marginwell({ children }: PropsWithChildren<object>) {
     const [ready, setReady] = useState(false);

@@ -14,8 +14,9 @@ export const resultLabels = {
   shortfall: 'Shortfall',
   rounding: 'Rounding',
   chart: 'Chart',
+  ofBuyerPays: 'Of what the buyer pays:',
   breakdown: 'Breakdown',
-  breakdownAndWorking: 'Breakdown and working',
+  working: 'Show the working',
 };
 
 export const statusLabels = { profit: 'Profit', even: 'Break-even', loss: 'Loss' };
@@ -43,7 +44,7 @@ export const vatText = {
   net: 'Net amount',
   tax: 'Tax',
   gross: 'Gross amount',
-  headline: { net: 'Amount before VAT', gross: 'Total with VAT', unknown: 'Result' },
+  headline: { net: 'Before VAT', gross: 'With VAT', unknown: 'Result' },
 };
 
 export const targetText = {

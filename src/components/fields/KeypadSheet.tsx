@@ -29,6 +29,39 @@ const OPERATOR_FACES: Record<string, string | undefined> = {
   '=': '=',
 };
 
+function Keys({ decimal, onKey }: { decimal: string; onKey(key: string): void }) {
+  const styles = useStyles();
+  const faces: typeof OPERATOR_FACES = { ...OPERATOR_FACES, '.': decimal, clear: 'AC' };
+  return (
+    <View style={styles.pad}>
+      {ROWS.map((keys) => (
+        <View key={keys.join()} style={styles.keys}>
+          {keys.map((key) => (
+            <Tap
+              key={key}
+              aria-label={keypadText.keys[key]}
+              onPress={() => onKey(key)}
+              style={[styles.key, key in OPERATOR_FACES && styles.operator]}
+            >
+              {key === 'back' ? (
+                <Icon name="backspace-outline" ink="text" />
+              ) : (
+                <Words
+                  size="display"
+                  ink={key in OPERATOR_FACES ? 'action' : 'text'}
+                  maxFontSizeMultiplier={BAR_TEXT_SCALE}
+                >
+                  {faces[key] ?? key}
+                </Words>
+              )}
+            </Tap>
+          ))}
+        </View>
+      ))}
+    </View>
+  );
+}
+
 interface Props {
   title: string;
   /** The field's text, which the sum starts from. */
@@ -48,7 +81,6 @@ export function KeypadSheet({ title, start, format, onInsert, onClose }: Props) 
   const { decimal } = format.notation;
   const typedKeys = tape.keys.replace(/\./g, decimal).replace(/[-+*/]/g, (key) => ` ${OPERATOR_FACES[key]} `);
   const written = (tape.carried ? format.plain(tape.carried) : '') + typedKeys;
-  const faces: typeof OPERATOR_FACES = { ...OPERATOR_FACES, '.': decimal, clear: 'AC' };
 
   function insert() {
     if (result.kind === 'number') onInsert(format.entry(result.stored));
@@ -79,32 +111,7 @@ export function KeypadSheet({ title, start, format, onInsert, onClose }: Props) 
           )}
         </View>
       </Card>
-      <View style={styles.pad}>
-        {ROWS.map((keys) => (
-          <View key={keys.join()} style={styles.keys}>
-            {keys.map((key) => (
-              <Tap
-                key={key}
-                aria-label={keypadText.keys[key]}
-                onPress={() => setTape((current) => pressKey(current, key))}
-                style={[styles.key, key in OPERATOR_FACES && styles.operator]}
-              >
-                {key === 'back' ? (
-                  <Icon name="backspace-outline" ink="text" />
-                ) : (
-                  <Words
-                    size="display"
-                    ink={key in OPERATOR_FACES ? 'action' : 'text'}
-                    maxFontSizeMultiplier={BAR_TEXT_SCALE}
-                  >
-                    {faces[key] ?? key}
-                  </Words>
-                )}
-              </Tap>
-            ))}
-          </View>
-        ))}
-      </View>
+      <Keys decimal={decimal} onKey={(key) => setTape((current) => pressKey(current, key))} />
     </Sheet>
   );
 }

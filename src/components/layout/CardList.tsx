@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
 import { FlatList, View } from 'react-native';
 import { radius, space } from '@/theme';
 import { themedStyles } from '../themed';
@@ -15,17 +15,24 @@ interface Props<Entry> {
   renderRow(entry: Entry): ReactElement;
   header?: ReactElement;
   empty?: ReactElement;
+  /** The list goes back to its top when this changes. */
+  query?: string;
 }
 
 // Keyed by position, so that a search refills the mounted rows and builds no new ones.
 const byPosition = (_entry: unknown, position: number) => String(position);
 
 /** A virtualised list that looks like one card. */
-export function CardList<Entry>({ entries, renderRow, header, empty }: Props<Entry>) {
+export function CardList<Entry>({ entries, renderRow, header, empty, query }: Props<Entry>) {
   const styles = useStyles();
   const card = useCardStyles();
+  const list = useRef<FlatList<Entry>>(null);
+  useEffect(() => {
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [query]);
   return (
     <FlatList
+      ref={list}
       data={entries}
       keyExtractor={byPosition}
       renderItem={({ item, index }) => (

@@ -58,7 +58,7 @@ export function Footer({ children, aboveTabs, keepWhileTyping }: FooterProps) {
           <IconButton icon="chevron-up" label={commonText.previousField} onPress={() => chain.step(-1)} />
           <IconButton icon="chevron-down" label={commonText.nextField} onPress={() => chain.step(1)} />
           <View style={styles.gap} />
-          <TextButton label={commonText.done} onPress={Keyboard.dismiss} />
+          <TextButton label={commonText.done} onPress={() => Keyboard.dismiss()} />
         </View>
       )}
     </View>

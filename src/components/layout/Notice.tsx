@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius, space } from '@/theme';
-import { usePalette } from '../themed';
+import { PaletteContext, usePalette, useRaisedPalette } from '../themed';
 import { Icon } from './Icon';
 import { Words } from './Words';
 
@@ -21,6 +21,7 @@ interface Props {
 
 export function Notice({ kind = 'info', title, text, children }: Props) {
   const { icon, ink, tint } = KINDS[kind];
+  const raised = useRaisedPalette();
   return (
     <View style={[styles.notice, { backgroundColor: usePalette().tint[tint] }]}>
       <Icon name={icon} ink={ink} size={20} />
@@ -29,7 +30,11 @@ export function Notice({ kind = 'info', title, text, children }: Props) {
           {title ? <Words strong>{title}</Words> : null}
           <Words size="body">{text}</Words>
         </View>
-        {children ? <View style={styles.actions}>{children}</View> : null}
+        {children ? (
+          <View style={styles.actions}>
+            <PaletteContext value={raised}>{children}</PaletteContext>
+          </View>
+        ) : null}
       </View>
     </View>
   );

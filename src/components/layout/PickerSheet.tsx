@@ -28,6 +28,7 @@ export function PickerSheet<Entry extends { id: string; name: string }>(props: P
         <SearchField label={searchLabel} value={query} onChange={setQuery} />
       </ListHead>
       <CardList
+        query={query}
         entries={searchByName(entries, query)}
         renderRow={(entry) => (
           <ListRow label={entry.name} {...describe(entry)} onPress={() => onPick(entry)} />

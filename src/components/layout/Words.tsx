@@ -48,8 +48,8 @@ export function Words({
 }
 
 const styles = StyleSheet.create({
-  regular: { fontFamily: fonts.regular, flexShrink: 1 },
-  strong: { fontFamily: fonts.strong, flexShrink: 1 },
+  regular: { fontFamily: fonts.regular, flexShrink: 1, minWidth: 0 },
+  strong: { fontFamily: fonts.strong, flexShrink: 1, minWidth: 0 },
   figure: { fontVariant: ['tabular-nums'] },
   centred: { textAlign: 'center' },
   fill: { flex: 1 },

@@ -25,7 +25,7 @@ export function Bars({ bars, withLegend }: { bars: StackedBar[]; withLegend?: bo
         <View accessible role="img" aria-label={`${bar.title ?? resultLabels.chart}: ${inWords.join(', ')}`}>
           <SvgXml xml={svg} width={width} height={height} />
         </View>
-        {withLegend && <Legend entries={legendOf(bar)} />}
+        {withLegend && <Legend basis={bar.basis} entries={legendOf(bar)} />}
       </View>
     );
   });

@@ -8,9 +8,20 @@ export function SwatchMark({ swatch }: { swatch: Swatch }) {
   return <View style={[styles.swatch, { backgroundColor: usePalette().swatch[swatch] }]} />;
 }
 
-export function Legend({ entries }: { entries: { swatch: Swatch; label: string; share?: string }[] }) {
+export function Legend({
+  basis,
+  entries,
+}: {
+  basis?: string;
+  entries: { swatch: Swatch; label: string; share?: string }[];
+}) {
   return (
     <View style={styles.legend}>
+      {basis ? (
+        <Words size="note" ink="secondary">
+          {basis}
+        </Words>
+      ) : null}
       {entries.map(({ swatch, label, share }, at) => (
         <View key={at} style={styles.entry}>
           <SwatchMark swatch={swatch} />

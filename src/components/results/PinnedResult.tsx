@@ -8,12 +8,13 @@ import { themedStyles } from '../themed';
 import { fittedSize, useInnerWidth } from './useInnerWidth';
 
 const LABEL_ROOM = 80;
+const LONGEST_WITH_DETAIL = 12;
 
 /** Repeats the card's headline, so screen readers skip it. */
 export function PinnedResult({ outcome: { headline, status, figures } }: { outcome: Outcome }) {
   const styles = useStyles();
   const fontSize = fittedSize(headline.text, useInnerWidth() - LABEL_ROOM, typeScale.pinned);
-  const [first] = figures;
+  const [first] = headline.text.length > LONGEST_WITH_DETAIL ? [] : figures;
   const detail = [status && statusLabels[status], first && `${first.label} ${first.text}`]
     .filter(Boolean)
     .join(' · ');

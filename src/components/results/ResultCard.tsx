@@ -54,7 +54,7 @@ export function ResultCard({ outcome, prompt, actions, startsOpen = false }: Pro
           <View style={styles.toggle}>
             {breakdown.length > 0 && (
               <TextButton
-                label={working ? resultLabels.breakdownAndWorking : resultLabels.breakdown}
+                label={working ? resultLabels.working : resultLabels.breakdown}
                 expanded={open}
                 onPress={() => setOpen(!open)}
               />

@@ -55,14 +55,9 @@ export function TableView({ table: { title, columns, rows }, titled, scope = 're
           <View key={position} accessible style={[styles.row, role === 'total' && styles.total]}>
             <View style={labelStyle}>
               {swatch && <SwatchMark swatch={swatch} />}
-              <View style={styles.words}>
-                <Words {...look}>{label}</Words>
-                {detail ? (
-                  <Words size="note" ink="secondary">
-                    {detail}
-                  </Words>
-                ) : null}
-              </View>
+              <Words {...look} fill>
+                {label}
+              </Words>
             </View>
             <View style={styles.cells}>
               {cells.map(({ id, text, tone }, at) => (
@@ -78,6 +73,11 @@ export function TableView({ table: { title, columns, rows }, titled, scope = 're
                 </Words>
               ))}
             </View>
+            {detail ? (
+              <Words size="note" ink="secondary" style={[styles.detail, swatch && styles.indented]}>
+                {detail}
+              </Words>
+            ) : null}
           </View>
         );
       })}
@@ -99,7 +99,8 @@ const useStyles = themedStyles((palette) => ({
     borderTopColor: palette.divider,
   },
   label: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: space.snug },
-  words: { flex: 1 },
+  detail: { width: '100%' },
+  indented: { paddingLeft: space.gutter + space.hair },
   cells: {
     maxWidth: '100%',
     flexDirection: 'row',

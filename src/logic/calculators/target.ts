@@ -8,7 +8,7 @@ import { NO_DETAILS, type Outcome, plainRow, type Table } from '../outcome/outco
 import type { TargetForm } from '../records/forms';
 import { goalIsShare, type TargetInputs } from '../records/inputs';
 import { saleBar, saleReceipt } from '../sale/describe';
-import { percentFeeTotal, type Recommended, recommendPrice } from '../sale/recommend';
+import { leavesNothing, percentFeeTotal, type Recommended, recommendPrice } from '../sale/recommend';
 import { type Sale, settleSale, splitVat } from '../sale/sale';
 import { blankCharges, chargesToForm, listCharges, readCharges } from '../sale/saleForm';
 import { BREAK_EVEN, type Solution, solvedPrice, solvePrice } from '../sale/solve';
@@ -138,15 +138,23 @@ export const targetCalculator: Calculator<TargetForm, TargetInputs> = {
     goal: format.entry(inputs.goal.value),
     ending: inputs.ending,
   }),
-  read: ({ goalKind: kind, ...form }, reader) => ({
-    cost: reader.required('cost', labels.unitCost, form.cost),
-    goal: {
-      kind,
-      value: reader.required('goal', goalLabels[kind], form.goal, goalIsShare(kind) ? 'percent' : 'amount'),
-    },
-    ...readCharges(form, reader, targetFeeLabels),
-    ending: form.ending,
-  }),
+  read({ goalKind: kind, ...form }, reader) {
+    const cost = reader.required('cost', labels.unitCost, form.cost);
+    const value = reader.required(
+      'goal',
+      goalLabels[kind],
+      form.goal,
+      goalIsShare(kind) ? 'percent' : 'amount',
+    );
+    const inputs = {
+      cost,
+      goal: { kind, value },
+      ...readCharges(form, reader, targetFeeLabels),
+      ending: form.ending,
+    };
+    if (leavesNothing(inputs)) reader.reject('goal', goalLabels[kind], targetText.refusals.over100);
+    return inputs;
+  },
   describe: describeTarget,
   listInputs: (inputs, format) => [
     plainRow(labels.unitCost, format.given(inputs.cost)),

@@ -57,6 +57,8 @@ export interface BarPart {
 export interface StackedBar {
   title?: string;
   parts: BarPart[];
+  /** What the shares are shares of, where a reader might take them for margins. */
+  basis?: string;
   /** How far the parts run past what the buyer pays. */
   shortfall?: BarPart;
 }

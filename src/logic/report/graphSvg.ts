@@ -50,7 +50,9 @@ export function graphSvg({ months }: MonthGraph, { width, ink, format, font, sel
       `<path d="M${x(0)} ${y(tick)}H${px(right)}" stroke="${tick === 0 ? ink.secondary : ink.divider}" stroke-width="${tick === 0 ? 1.5 : 0.5}"/>`,
       caption(left - 8, y(tick) + 4, 'end', label),
     ]),
-    ...months.map((_, month) => caption(x(month), HEIGHT - 5, 'middle', month + 1)),
+    ...months.map((_, month) =>
+      stride < 1.5 * LABEL_SIZE && month % 2 === 0 ? '' : caption(x(month), HEIGHT - 5, 'middle', month + 1),
+    ),
     `<path d="M${x(selected ?? 0)} ${INSET.top}V${floor}" stroke="${ink.secondary}" stroke-width="0.75"/>`,
   ];
   const lines = GRAPH_LINES.flatMap(({ figure, swatch, dashes }) => {

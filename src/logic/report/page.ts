@@ -28,7 +28,7 @@ header b { font-size: 12pt; color: ${ink.tone.price} }
 h1 { margin: 12pt 0 0; font-size: 18pt; line-height: 1.2 }
 p { margin: 4pt 0 0 }
 small, .quiet, .rounding, footer { color: ${ink.secondary} }
-small { display: block; font-size: 8pt }
+small { display: inline-block; margin-left: 3pt; font-size: 8pt }
 .result { margin-top: 10pt; padding: 10pt 14pt 12pt; border: 0.75pt solid ${ink.divider}; border-radius: 9pt; break-inside: avoid }
 .headline { font-size: 26pt; line-height: 1.2 }
 .status { margin-left: 6pt; padding: 1pt 7pt; border: 1pt solid; border-radius: 9pt; white-space: nowrap }
@@ -38,10 +38,11 @@ figcaption span { display: inline-block; margin-right: 10pt; font-size: 8.5pt }
 i { display: inline-block; width: 7pt; height: 7pt; margin-right: 4pt; border-radius: 2pt }
 .pair { display: flex; justify-content: space-between; align-items: flex-start; break-inside: avoid }
 .pair table { width: 48% }
+.pair td:first-child { min-width: 90pt }
 table { width: 100%; margin-top: 12pt; border-collapse: collapse }
 thead { display: table-header-group }
 tr { break-inside: avoid }
-th, td { padding: 2.5pt 0; text-align: left; vertical-align: top; border-bottom: 0.5pt solid ${ink.divider} }
+th, td { padding: 2pt 0; text-align: left; vertical-align: top; border-bottom: 0.5pt solid ${ink.divider} }
 th { border-bottom: 1pt solid ${ink.text} }
 th + th, td + td { padding-left: 10pt; text-align: right; overflow-wrap: normal }
 .total { font-weight: bold }
@@ -56,7 +57,7 @@ function rowHtml({ label, detail, cells, swatch, role }: TableRow, ink: PageInk)
   const name =
     (swatch ? swatchMark(swatch, ink) : '') +
     htmlEscape(label) +
-    (detail ? htmlEscape`<small>${detail}</small>` : '');
+    (detail ? htmlEscape` <small>${detail}</small>` : '');
   const values = cells.map(({ text, tone }) => `<td${toned(tone, ink)}>${htmlEscape(text)}</td>`);
   return `<tr class="${role ?? ''}"><td>${name}</td>${values.join('')}</tr>`;
 }
@@ -87,19 +88,22 @@ function chartsHtml({ outcome: { bars, graph }, format }: Report, ink: PageInk):
     title: string,
     svg: string,
     legend: { swatch: Swatch; label: string; share?: string }[],
+    basis = '',
   ) => {
     const entries = legend.map(
       ({ swatch, label, share = '' }) =>
         `<span>${swatchMark(swatch, ink)}${htmlEscape`<bdi>${label}</bdi> ${share}`}</span>`,
     );
-    return `<figure>${htmlEscape`<b>${title}</b>`}${svg}<figcaption>${entries.join(' ')}</figcaption></figure>`;
+    return `<figure>${htmlEscape`<b>${title}</b>`}${svg}<figcaption>${basis && `<span class="quiet">${basis}</span> `}${entries.join(' ')}</figcaption></figure>`;
   };
   if (!graph)
     return bars
-      .map((bar) => figure(bar.title ?? '', barSvg(bar, bars, CHART_WIDTH, ink).svg, legendOf(bar)))
+      .map((bar) =>
+        figure(bar.title ?? '', barSvg(bar, bars, CHART_WIDTH, ink).svg, legendOf(bar), bar.basis),
+      )
       .join('');
   const { svg } = graphSvg(graph, {
-    width: CHART_WIDTH * 1.3,
+    width: CHART_WIDTH * 1.5,
     ink,
     format,
     font: 'Roboto, Helvetica, Arial',

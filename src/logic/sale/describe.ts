@@ -48,6 +48,7 @@ export function saleBar(sale: Sale, format: Formatter, costs = costEntries(sale,
     { label: resultLabels.shortfall, amount: sale.profit.neg(), swatch: 'shortfall' },
   ]);
   return {
+    basis: resultLabels.ofBuyerPays,
     parts: parts([...costs, vatEntry(sale), ...(sale.status === 'profit' ? [profitEntry(sale)] : [])]),
     shortfall: sale.status === 'loss' ? shortfall : undefined,
   };

@@ -17,10 +17,13 @@ export type Recommendation = Recommended | { kind: Unsolved | 'over100' };
 export const percentFeeTotal = ({ fees }: TargetInputs): Exact =>
   sum(fees.filter((fee) => fee.mode === 'percent').map((fee) => exact(fee.value)));
 
+export const leavesNothing = (inputs: TargetInputs) =>
+  inputs.goal.kind === 'margin' && exact(inputs.goal.value).add(percentFeeTotal(inputs)).gte(100n);
+
 export function recommendPrice(inputs: TargetInputs, decimals: number): Recommendation {
   const { goal: wanted, ending, ...charges } = inputs;
   const goal = { kind: wanted.kind, value: exact(wanted.value) };
-  if (goal.kind === 'margin' && goal.value.add(percentFeeTotal(inputs)).gte(100n)) return { kind: 'over100' };
+  if (leavesNothing(inputs)) return { kind: 'over100' };
 
   const order: SaleInputs = { ...charges, price: 0, quantity: 1, discount: NO_DISCOUNT };
   const solution = solvePrice(order, goal, decimals);

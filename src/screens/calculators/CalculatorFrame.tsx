@@ -1,5 +1,5 @@
 import { router, useNavigation } from 'expo-router';
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { Button, ButtonRow, TextButton } from '@/components/layout/Buttons';
 import { Notice } from '@/components/layout/Notice';
 import { PinnedResult } from '@/components/results/PinnedResult';
@@ -16,7 +16,6 @@ import { reportText } from '@/wording/report';
 import { ShareButtons } from '../report/ShareButtons';
 import { Page } from '../shell/Page';
 import { SaveSheet } from './SaveSheet';
-import { openItem } from './useCalculator';
 
 interface Props<Type extends CalculatorType> {
   live: LiveForm<Type>;
@@ -32,23 +31,6 @@ export function CalculatorFrame<Type extends CalculatorType>({ live, children }:
   const [resumed, setResumed] = useState(Boolean(item) && isEdited);
   if (resumed && !isEdited) setResumed(false);
   const outcome = calculatorFor(type).describe(reading.inputs, format);
-
-  // Leaving a saved item drops its changes, so that History always reopens what it lists.
-  useEffect(() => {
-    if (!item) return;
-    return navigation.addListener('beforeRemove', () => {
-      const changes = drafts.store.getState()[item.id];
-      if (!changes) return;
-      drafts.put(item.id, undefined);
-      toasts.show({
-        message: frameText.leftUnsaved(item.name),
-        undo() {
-          drafts.put(item.id, changes);
-          openItem(item);
-        },
-      });
-    });
-  }, [navigation, item, drafts, toasts]);
 
   function clear() {
     const cleared = drafts.store.getState()[slot];

@@ -27,6 +27,7 @@ export function DiscountScreen() {
         <NumberField live={live} name="price" label={labels.price} isMoney />
         <CostField live={live} label={labels.cost} />
         <DiscountField live={live} />
+        <ProfileChips fees={form.fees} format={format} edit={edit} />
       </Group>
       <FoldedFees
         title={formText.feesAndVat}
@@ -34,7 +35,6 @@ export function DiscountScreen() {
         kinds={FEE_KINDS}
         order={reading.inputs}
         alsoFilled={Boolean(form.vatRate) || form.quantity !== '1'}
-        before={<ProfileChips fees={form.fees} format={format} edit={edit} />}
       >
         <QuantityField live={live} />
         <VatFields live={live} />

@@ -119,14 +119,13 @@ interface FoldProps extends FeesProps {
   title: string;
   /** The sale that the subtotal is taken from. */
   order: SaleInputs | null;
-  /** Whether `before` and `children` hold anything. */
+  /** Whether `children` hold anything. */
   alsoFilled?: boolean;
-  before?: ReactNode;
   children?: ReactNode;
 }
 
 /** The rarer fees and the buyer's shipping, under a heading that shows what the fees come to. */
-export function FoldedFees({ title, live, kinds, order, alsoFilled, before, children }: FoldProps) {
+export function FoldedFees({ title, live, kinds, order, alsoFilled, children }: FoldProps) {
   const { form, format } = live;
   const charged = order && settleSale(order).fees.filter(({ fee }) => kinds.includes(fee.kind));
   const filled = form.fees.some((fee) => kinds.includes(fee.kind) && feeIsFilled(fee));
@@ -136,7 +135,6 @@ export function FoldedFees({ title, live, kinds, order, alsoFilled, before, chil
       filled={filled || Boolean(form.buyerShipping) || Boolean(alsoFilled)}
       subtotal={format.money(charged && sum(charged.map(({ amount }) => amount)))}
     >
-      {before}
       <FeeFields live={live} kinds={kinds} />
       <NumberField live={live} name="buyerShipping" label={labels.buyerShipping} isMoney />
       {children}

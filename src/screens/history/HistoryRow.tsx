@@ -10,7 +10,7 @@ import { themedStyles } from '@/components/themed';
 import { listEntry } from '@/logic/history/listing';
 import type { Calculation } from '@/logic/records/data';
 import { useFormatter, useWorkspace } from '@/state/hooks';
-import { space } from '@/theme';
+import { size, space } from '@/theme';
 import { commonText } from '@/wording/common';
 import { historyText } from '@/wording/history';
 import { openItem } from '../calculators/useCalculator';
@@ -69,7 +69,7 @@ export const HistoryRow = memo(function HistoryRow({ item, onMenu }: Props) {
       onSwipeableClose={() => setSwipedId(null)}
       childrenContainerStyle={styles.surface}
     >
-      <View style={[card.row, styles.row]}>
+      <View style={card.row}>
         {/* With a mouse, the end of a swipe also counts as a press. */}
         <Tap testID="history-item" onPress={() => swipedId || openItem(item)} style={styles.main}>
           <View style={card.spread}>
@@ -83,33 +83,28 @@ export const HistoryRow = memo(function HistoryRow({ item, onMenu }: Props) {
               </Words>
             </Words>
           </View>
-          <View style={card.spread}>
-            <Words size="note" ink="secondary">
-              {detail}
-            </Words>
-            <Words size="note" ink="secondary">
-              {caption}
-            </Words>
-          </View>
+          <Words size="note" ink="secondary" style={styles.detail}>{`${detail}\n${caption}`}</Words>
         </Tap>
-        <Tap
-          role="checkbox"
-          aria-checked={item.favorite}
-          aria-label={historyText.star(item.name)}
-          onPress={() => records.toggleFrequent(item.id)}
-          style={styles.star}
-        >
-          <Icon
-            name={item.favorite ? 'star' : 'star-outline'}
-            ink={item.favorite ? 'warning' : 'secondary'}
-            size={20}
+        <View style={styles.buttons}>
+          <Tap
+            role="checkbox"
+            aria-checked={item.favorite}
+            aria-label={historyText.star(item.name)}
+            onPress={() => records.toggleFrequent(item.id)}
+            style={styles.star}
+          >
+            <Icon
+              name={item.favorite ? 'star' : 'star-outline'}
+              ink={item.favorite ? 'warning' : 'secondary'}
+              size={20}
+            />
+          </Tap>
+          <IconButton
+            icon="ellipsis-horizontal"
+            label={historyText.actions(item.name)}
+            onPress={() => onMenu({ item, renaming: false })}
           />
-        </Tap>
-        <IconButton
-          icon="ellipsis-horizontal"
-          label={historyText.actions(item.name)}
-          onPress={() => onMenu({ item, renaming: false })}
-        />
+        </View>
       </View>
     </Swipeable>
   );
@@ -117,10 +112,11 @@ export const HistoryRow = memo(function HistoryRow({ item, onMenu }: Props) {
 
 const useStyles = themedStyles((palette) => ({
   surface: { backgroundColor: palette.card },
-  row: { flexDirection: 'row', alignItems: 'center' },
-  main: { flex: 1, gap: space.hair, paddingVertical: space.inner },
+  main: { gap: space.tight, paddingVertical: space.snug + space.hair, paddingRight: space.gutter },
+  detail: { marginRight: 2 * size.target - space.gutter },
+  buttons: { position: 'absolute', right: space.tight, bottom: 0, flexDirection: 'row' },
   name: { flexGrow: 1, flexBasis: '35%' },
-  star: { alignItems: 'flex-end', justifyContent: 'center', paddingRight: space.tight },
+  star: { alignItems: 'center', justifyContent: 'center' },
   actions: { width: 2 * SWIPE_ACTION_WIDTH, flexDirection: 'row' },
   action: { flex: 1, alignItems: 'center', justifyContent: 'center' },
   rename: { backgroundColor: palette.fill.action },

@@ -108,6 +108,7 @@ function SavedItems({ items }: { items: Calculation[] }) {
       </ListHead>
       <GestureHandlerRootView>
         <CardList
+          query={JSON.stringify([settledQuery, filter, order])}
           entries={listed}
           renderRow={(item) => <HistoryRow item={item} onMenu={setMenu} />}
           header={<Footnote>{`${text.count(listed.length, items.length)} · ${text.orders[order]}`}</Footnote>}

@@ -1,14 +1,17 @@
 import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import { useEffect, useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button, ButtonRow, TextButton } from '@/components/layout/Buttons';
-import { Card, useCardStyles } from '@/components/layout/Card';
+import { Card } from '@/components/layout/Card';
+import { IconTile } from '@/components/layout/Icon';
 import { ListRow } from '@/components/layout/ListRow';
 import { Notice } from '@/components/layout/Notice';
 import { Words } from '@/components/layout/Words';
+import { usePalette } from '@/components/themed';
 import { PRO_TOOLS } from '@/logic/pro/eligible';
 import type { StoreAnswer } from '@/services/billing';
 import { useIsPro, useWorkspace } from '@/state/hooks';
+import { space } from '@/theme';
 import { paywallText as text, toolText } from '@/wording/pro';
 import { FEATURE_ICONS } from '../home/Tile';
 import { Page } from '../shell/Page';
@@ -46,7 +49,7 @@ function Offer() {
 }
 
 export function PaywallScreen() {
-  const card = useCardStyles();
+  const { fill } = usePalette();
   const isPro = useIsPro();
   const params = useLocalSearchParams<{ tool?: string }>();
   const wanted = PRO_TOOLS.find((tool) => tool === params.tool);
@@ -54,7 +57,12 @@ export function PaywallScreen() {
 
   return (
     <Page title={text.title} footer={!isPro && <Offer />}>
-      <View style={[card.padded, card.group]}>
+      <View style={styles.hero}>
+        <View style={styles.icons}>
+          {PRO_TOOLS.map((tool) => (
+            <IconTile key={tool} name={FEATURE_ICONS[tool]} colour={fill.action} />
+          ))}
+        </View>
         <Words role="heading" aria-level={2} size="display" strong centred>
           {isPro ? text.unlockedTitle : text.pitch}
         </Words>
@@ -76,3 +84,8 @@ export function PaywallScreen() {
     </Page>
   );
 }
+
+const styles = StyleSheet.create({
+  hero: { gap: space.snug, paddingVertical: space.gutter },
+  icons: { flexDirection: 'row', justifyContent: 'center', gap: space.snug, marginBottom: space.snug },
+});

@@ -51,6 +51,7 @@ export function IngredientsScreen() {
         </ListHead>
       )}
       <CardList
+        query={query}
         entries={searchByName(sortByName(ingredients), query)}
         renderRow={renderRow}
         header={<RecoveryNotice />}
