@@ -1,3 +1,4 @@
+import { least, range, sum } from 'd3-array';
 import { htmlEscape } from 'escape-goat';
 import { APP_NAME, DISCLAIMER } from '@/wording/common';
 import { simulationText } from '@/wording/pro';
@@ -17,6 +18,8 @@ interface PageInk extends ChartInk {
 const CHART_WIDTH = 520;
 /** A table with more rows than this, or a longer figure, takes the page's full width. */
 const HALF_WIDTH = { rows: 16, characters: 18 };
+/** The height of a table's header and top margin, in rows. */
+const TABLE_HEADER_ROWS = 2;
 
 const styleSheet = ({ width, height, margin }: Paper, ink: PageInk) => `
 @page { size: ${width}pt ${height}pt; margin: ${margin}pt }
@@ -36,14 +39,14 @@ figure { margin: 8pt 0 0 }
 svg { display: block; width: 100%; margin: 2pt 0 4pt }
 figcaption span { display: inline-block; margin-right: 10pt; font-size: 8.5pt }
 i { display: inline-block; width: 7pt; height: 7pt; margin-right: 4pt; border-radius: 2pt }
-.pair { display: flex; justify-content: space-between; align-items: flex-start; break-inside: avoid }
-.pair table { width: 48% }
-.pair td:first-child { min-width: 90pt }
+.columns { display: flex; justify-content: space-between }
+.columns > div { width: 48% }
+.columns td:first-child { min-width: 90pt }
 table { width: 100%; margin-top: 12pt; border-collapse: collapse }
 thead { display: table-header-group }
 tr { break-inside: avoid }
 th, td { padding: 2pt 0; text-align: left; vertical-align: top; border-bottom: 0.5pt solid ${ink.divider} }
-th { border-bottom: 1pt solid ${ink.text} }
+th { border-bottom: 1pt solid ${ink.text}; white-space: nowrap }
 th + th, td + td { padding-left: 10pt; text-align: right; overflow-wrap: normal }
 .total { font-weight: bold }
 .notes { margin-top: 10pt }
@@ -67,20 +70,32 @@ function tableHtml({ title, columns = [''], rows }: Table, ink: PageInk): string
   return `<table><thead><tr>${headings.join('')}</tr></thead><tbody>${rows.map((row) => rowHtml(row, ink)).join('')}</tbody></table>`;
 }
 
-const fitsHalf = ({ rows }: Table) =>
+const fitsHalfWidth = ({ rows }: Table) =>
   rows.length <= HALF_WIDTH.rows &&
   rows.every(
     ({ cells }) =>
       cells.map(({ text }) => text.split(' ')[0]).join('').length <= HALF_WIDTH.characters + 2 * cells.length,
   );
 
-/** Short tables stand two abreast, which keeps an ordinary item on one page. */
-function tablesHtml([first, ...rest]: Table[], ink: PageInk): string {
-  if (!first) return '';
-  const [second, ...others] = rest;
-  return second && fitsHalf(first) && fitsHalf(second)
-    ? `<div class="pair">${tableHtml(first, ink)}${tableHtml(second, ink)}</div>${tablesHtml(others, ink)}`
-    : tableHtml(first, ink) + tablesHtml(rest, ink);
+/** The height of stacked `tables`, in rows. */
+const estimateHeight = (tables: Table[]) => sum(tables, ({ rows }) => rows.length + TABLE_HEADER_ROWS);
+
+/** Splits `tables` into two columns, in order, at the index that minimises the taller column. */
+function splitIntoColumns(tables: Table[]): Table[][] {
+  const candidates = range(1, tables.length).map((index) => [tables.slice(0, index), tables.slice(index)]);
+  return least(candidates, (columns) => Math.max(...columns.map(estimateHeight))) ?? [tables];
+}
+
+/** Renders consecutive half-width tables in two columns, so that a typical report fits one page. */
+function renderTables(tables: Table[], ink: PageInk): string {
+  if (tables.length === 0) return '';
+  const fullWidthIndex = tables.findIndex((table) => !fitsHalfWidth(table));
+  const sectionLength = fullWidthIndex === -1 ? tables.length : Math.max(1, fullWidthIndex);
+  const columns = splitIntoColumns(tables.slice(0, sectionLength)).map(
+    (column) => `<div>${column.map((table) => tableHtml(table, ink)).join('')}</div>`,
+  );
+  const section = columns.length > 1 ? `<div class="columns">${columns.join('')}</div>` : columns.join('');
+  return section + renderTables(tables.slice(sectionLength), ink);
 }
 
 function chartsHtml({ outcome: { bars, graph }, format }: Report, ink: PageInk): string {
@@ -128,7 +143,7 @@ ${htmlEscape`<header><b>${APP_NAME}</b><span class="quiet">${dayLabel(madeAt)}</
 <div${toned(headline.tone, ink)}>${htmlEscape`<b class="headline">${headline.text}</b> <b>${headline.unit ?? ''}</b>`}
 ${status ? `<b class="status">${statusLabels[status]}</b>` : ''}</div>
 ${sentence ? htmlEscape`<p>${sentence}</p>` : ''}${chartsHtml(report, ink)}</div>
-${tablesHtml(reportTables(report), ink)}
+${renderTables(reportTables(report), ink)}
 <div class="notes">${[...notes, ...working].map((note) => htmlEscape`<p>${note}</p>`).join('')}</div>
 <footer>${DISCLAIMER}</footer></body></html>`;
 }
