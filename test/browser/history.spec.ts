@@ -1,4 +1,4 @@
-import { largeHistory } from '../../dev/largeHistory';
+import { manySales } from '../../dev/largeHistory';
 import { cafeSample } from '../../dev/samples';
 import { expect, test } from '../support/seller';
 
@@ -138,16 +138,27 @@ test('a swipe renames or deletes, and delete has Undo', async ({ seller, page })
   await seller.finds({ Discount: '50' });
 });
 
-test('2,500 items are listed a few at a time, and can be scrolled and searched', async ({ seller, page }) => {
-  await seller.open('/history', largeHistory(2500));
-  await seller.sees('2500 items');
-  await seller.items.first().hover();
-  await expect(async () => {
-    await page.mouse.wheel(0, 500);
-    await expect(page.getByText(/, [a-z ]+ \d{3}$/).first()).toBeAttached({ timeout: 200 });
-  }).toPass({ intervals: [50] });
-  expect(await seller.items.count()).toBeLessThan(60);
-  await seller.fill({ 'Search by name': '2111' });
-  await expect(seller.items).toHaveCount(1);
-  await expect(seller.items).toBeInViewport();
+test.describe('with 2,500 items', () => {
+  test.beforeEach(({ seller }) => seller.open('/history', { calculations: manySales(2500) }));
+
+  test('the header counts all items', async ({ seller }) => {
+    await seller.sees('2500 items');
+  });
+
+  test('scrolling past row 100 keeps fewer than 60 rows mounted', async ({ seller, page }) => {
+    const rowWithThreeDigitIndex = page.getByText(/, [a-z ]+ \d{3}$/).first();
+    // Not mouse.wheel: after it, headless Chromium can stop firing requestIdleCallback, which FlatList needs on web.
+    await expect(async () => {
+      await seller.items.last().scrollIntoViewIfNeeded();
+      await expect(rowWithThreeDigitIndex).toBeAttached({ timeout: 200 });
+    }).toPass({ intervals: [50] });
+    expect(await seller.items.count()).toBeLessThan(60);
+  });
+
+  test('a search after scrolling shows its match in the viewport', async ({ seller }) => {
+    await seller.items.nth(15).scrollIntoViewIfNeeded();
+    await seller.fill({ 'Search by name': '2111' });
+    await expect(seller.items).toHaveCount(1);
+    await expect(seller.items).toBeInViewport();
+  });
 });
