@@ -1,6 +1,7 @@
 import { carriedUnitCost } from '@/logic/recipes/costing';
 import { batchSupply, lineFromSource } from '@/logic/recipes/links';
 import type { Ingredient, StoredData } from '@/logic/records/data';
+import type { CostLine } from '@/logic/records/inputs';
 import { amountFee, order, percentFee, saved } from './records';
 import { shopSample } from './samples';
 
@@ -100,4 +101,23 @@ export function largeHistory(count: number): StoredData {
     calculations: [...sales, ...recipes],
     simulation: { ...shop.simulation, items },
   };
+}
+
+/** A saved recipe with the id `long-recipe` and `lineCount` lines. Every second line is priced from a pack. */
+export function createLongRecipe(lineCount: number) {
+  const getRandomInteger = seededRandom(lineCount);
+  const lines = Array.from({ length: lineCount }, (_, index): CostLine => {
+    const line = {
+      id: String(index + 1),
+      name: `Spice ${index + 1}`,
+      qty: 1 + getRandomInteger(40),
+      unitPrice: (20 + getRandomInteger(900)) / 100,
+    };
+    if (index % 2 === 0) return line;
+    return {
+      ...line,
+      pack: { size: 1 + getRandomInteger(7), unit: 'kg', usedUnit: 'g', waste: getRandomInteger(13) },
+    };
+  });
+  return saved('cost', 'Long recipe', { lines, yield: 40 });
 }

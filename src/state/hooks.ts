@@ -2,7 +2,7 @@ import { createContext, useContext, useMemo } from 'react';
 import { useStore } from 'zustand';
 import { usualDecimals } from '@/logic/numbers/currencies';
 import { createFormatter } from '@/logic/numbers/format';
-import type { DataKey } from '@/logic/records/data';
+import type { DataKey, UserSettings } from '@/logic/records/data';
 import type { Workspace } from './workspace';
 
 export const WorkspaceContext = createContext<Workspace | null>(null);
@@ -16,17 +16,21 @@ export function useWorkspace(): Workspace {
 export const useStored = <Key extends DataKey>(key: Key) =>
   useStore(useWorkspace().contents, ({ data }) => data[key]);
 
+export const useSetting = <Key extends keyof UserSettings>(key: Key) =>
+  useStore(useWorkspace().contents, ({ data }) => data.settings[key]);
+
 export const useUnreadable = () => useStore(useWorkspace().contents, ({ unreadable }) => unreadable);
 
 export function useIsPro(): boolean {
-  const { proUnlocked } = useStored('settings');
+  const proUnlocked = useSetting('proUnlocked');
   return useStore(useWorkspace().purchases.store, ({ owned }) => owned) ?? proUnlocked;
 }
 
 /** The decimals setting belongs to the chosen currency; any other shows its usual decimals. */
 export function useFormatterFor() {
   const { notation } = useWorkspace();
-  const { currency, decimals } = useStored('settings');
+  const currency = useSetting('currency');
+  const decimals = useSetting('decimals');
   return useMemo(() => {
     const own = createFormatter(notation, currency, decimals);
     return (code?: string) =>

@@ -1,13 +1,10 @@
-import { useCallback, useMemo } from 'react';
+import { useMemo, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 import { calculatorFor, type FormOf } from '@/logic/calculators';
-import { readForm } from '@/logic/numbers/formReader';
 import type { Calculation, CalculatorType } from '@/logic/records/data';
-import type { Draft } from '@/logic/records/forms';
 import { whatToFix } from '@/wording/fields';
-import { useFormatter, useStored, useWorkspace } from './hooks';
-
-export type EditForm<Form> = (change: Partial<Form> | ((form: Form) => Partial<Form>)) => void;
+import { createFormStore, type FormSnapshot, type FormStore } from './formStore';
+import { useFormatter, useSetting, useWorkspace } from './hooks';
 
 export type LiveForm<Type extends CalculatorType> = ReturnType<typeof useForm<Type>>;
 
@@ -16,6 +13,18 @@ export const useSavedItem = (id: string | undefined) =>
     id ? data.calculations.find((item) => item.id === id) : undefined,
   );
 
+/** Re-renders the caller only when the result of `select` changes. */
+export function useFormValue<Form, Inputs, Value>(
+  { subscribe, getSnapshot }: FormStore<Form, Inputs>,
+  select: (snapshot: FormSnapshot<Form, Inputs>) => Value,
+): Value {
+  return useSyncExternalStore(subscribe, () => select(getSnapshot()));
+}
+
+/** Re-renders the caller on every edit. Call it in the component that shows the values, not in the screen. */
+export const useFormSnapshot = <Form, Inputs>({ subscribe, getSnapshot }: FormStore<Form, Inputs>) =>
+  useSyncExternalStore(subscribe, getSnapshot);
+
 /** A calculator's form: its draft if there is one, else the saved item, else blank. */
 export function useForm<Type extends CalculatorType>(
   type: Type,
@@ -23,44 +32,28 @@ export function useForm<Type extends CalculatorType>(
   newFormSlot: string = type,
 ) {
   const { drafts, toasts } = useWorkspace();
-  const settings = useStored('settings');
+  const defaultVat = useSetting('defaultVat');
+  const pricesIncludeVat = useSetting('pricesIncludeVat');
   const item = opened?.type === type ? opened : undefined;
   const slot = item?.id ?? newFormSlot;
-  const draft = useStore(drafts.store, (all) => (all[slot]?.type === type ? all[slot] : undefined));
-  const format = useFormatter(item?.currency ?? draft?.currency);
+  const isEdited = useStore(drafts.store, (draftsBySlot) => draftsBySlot[slot]?.type === type);
+  const draftCurrency = useStore(drafts.store, (draftsBySlot) => draftsBySlot[slot]?.currency);
+  const format = useFormatter(item?.currency ?? draftCurrency);
 
-  const pristine = useMemo(
-    () =>
-      item
-        ? calculatorFor(item.type).toForm(item.inputs, format)
-        : calculatorFor(type).blank(settings, format),
-    [item, type, settings, format],
-  );
-  // The item and the draft were both matched against `type` above.
-  const form = (draft?.form ?? pristine) as FormOf<Type>;
-  const reading = useMemo(
-    () => readForm(format, (reader) => calculatorFor(type).read(form, reader)),
-    [type, form, format],
-  );
+  const formStore = useMemo(() => {
+    // `item` was checked against `type` above.
+    const initialForm = item
+      ? (calculatorFor(item.type).toForm(item.inputs, format) as FormOf<Type>)
+      : calculatorFor(type).blank({ defaultVat, pricesIncludeVat }, format);
+    return createFormStore({ drafts, type, slot, initialForm, format });
+  }, [drafts, type, slot, item, defaultVat, pricesIncludeVat, format]);
 
-  const edit = useCallback<EditForm<FormOf<Type>>>(
-    (change) => {
-      const latest = drafts.store.getState()[slot];
-      const current = (latest?.form ?? pristine) as FormOf<Type>;
-      const next = { ...current, ...(typeof change === 'function' ? change(current) : change) };
-      const isPristine = !latest?.currency && JSON.stringify(next) === JSON.stringify(pristine);
-      drafts.put(slot, isPristine ? undefined : ({ ...latest, type, form: next } as Draft));
-    },
-    [drafts, slot, pristine, type],
-  );
+  /** Returns the parsed inputs, or null after showing a toast that names the invalid fields. */
+  function demandInputs() {
+    const { reading } = formStore.getSnapshot();
+    if (!reading.inputs) toasts.fail(whatToFix(reading));
+    return reading.inputs;
+  }
 
-  /** The inputs for an action, or null after saying what to fix. Stable, so that typing redraws no button. */
-  const demandInputs = useCallback(() => {
-    const current = (drafts.store.getState()[slot]?.form ?? pristine) as FormOf<Type>;
-    const latest = readForm(format, (reader) => calculatorFor(type).read(current, reader));
-    if (!latest.inputs) toasts.fail(whatToFix(latest));
-    return latest.inputs;
-  }, [drafts, toasts, slot, pristine, type, format]);
-
-  return { type, item, slot, isEdited: Boolean(draft), format, form, reading, edit, demandInputs };
+  return { ...formStore, type, item, slot, isEdited, demandInputs };
 }

@@ -101,7 +101,7 @@ export const comparisonText = {
   behind: (gap: string, price: string | null) =>
     `${gap} less. ${price ? `Charge ${price} to match.` : 'No price matches the best.'}`,
   product: 'Product',
-  useSaved: 'Use a saved item',
+  selectSaved: 'Use a saved item',
   otherCosts: 'Other costs and VAT',
   replaced:
     'A profile holds one platform’s fees. It replaces the product’s platform and payment fees, and the other costs stay.',

@@ -1,3 +1,4 @@
+import { createLongRecipe } from '../../dev/largeHistory';
 import { cafeSample } from '../../dev/samples';
 import { expect, test } from '../support/seller';
 
@@ -111,4 +112,48 @@ test('a recipe takes portions of another, but a loop is refused by name', async 
   await seller.gets({ 'unit-cost': '—' });
   await seller.tap('Undo');
   await seller.gets({ 'unit-cost': '6.65' });
+});
+
+test('a 10-line recipe opens with every line expanded', async ({ seller, page }) => {
+  await seller.open('/cost?id=long-recipe', { calculations: [createLongRecipe(10)] });
+  await expect(page.getByRole('group', { name: /^Line/ })).toHaveCount(10);
+});
+
+test.describe('an 11-line recipe', () => {
+  test.beforeEach(({ seller }) =>
+    seller.open('/cost?id=long-recipe', { calculations: [createLongRecipe(11)] }),
+  );
+
+  test('opens with every line collapsed', async ({ page }) => {
+    await expect(page.getByRole('button', { name: /^Spice/, expanded: false })).toHaveCount(11);
+  });
+
+  test('expands only the tapped line', async ({ seller, page }) => {
+    await seller.tap(/^Spice 3 /);
+    await expect(page.getByRole('textbox', { name: 'Name' })).toHaveValue('Spice 3');
+  });
+
+  test('shows an added line expanded', async ({ seller, page }) => {
+    await seller.tap('Add line');
+    await expect(page.getByRole('group', { name: 'Line 12' })).toBeVisible();
+  });
+
+  test('keeps an invalid line expanded after a restart', async ({ seller, page }) => {
+    await seller.tap(/^Spice 3 /);
+    await seller.fill({ Quantity: 'abc' });
+    await expect.poll(() => seller.stored('drafts')).not.toBeNull();
+    await page.reload();
+    await seller.finds({ Name: 'Spice 3', Quantity: 'abc' });
+  });
+
+  test('saves the collapsed lines unchanged', async ({ seller }) => {
+    const expectedLines = createLongRecipe(11).inputs.lines;
+    expectedLines[2].qty = 99;
+    await seller.tap(/^Spice 3 /);
+    await seller.fill({ Quantity: '99' });
+    await seller.tap('Save', 'Update');
+    await expect
+      .poll(async () => (await seller.stored('calculations'))[0].inputs.lines)
+      .toEqual(expectedLines);
+  });
 });

@@ -1,3 +1,4 @@
+import { createLongRecipe } from '../../dev/largeHistory';
 import { order, saved } from '../../dev/records';
 import { cafeSample, shopSample } from '../../dev/samples';
 import { writeBackup } from '../../src/logic/records/backup';
@@ -59,6 +60,12 @@ export const TOUR = [
   ['vat', '/vat?id=grinder-repair', cafe],
   ['cost', '/cost?id=vanilla-latte-recipe', cafe],
   ['cost, line', '/cost?id=vanilla-syrup', cafe, taps('Labour')],
+  [
+    'cost, collapsed lines',
+    '/cost?id=long-recipe',
+    { calculations: [createLongRecipe(12)] },
+    taps(/^Spice 3 /),
+  ],
   ['unit picker', '/cost?id=latte-recipe', cafe, taps(/^Pack size unit/)],
   ['source picker', '/cost', cafe, taps('Ingredient or recipe')],
   ['ingredients, empty', '/ingredients', {}],

@@ -39,4 +39,10 @@ export const larger = (a: Exact, b: Exact) => (a.gte(b) ? a : b);
 export const percentOf = (part: Exact, whole: Exact): Exact | null =>
   isZero(whole) ? null : part.mul(100n).div(whole);
 
-export const minorUnit = (decimals: number): Exact => new Fraction(1n, BigInt(`1${'0'.repeat(decimals)}`));
+const minorUnitsByDecimals: Exact[] = [];
+
+/** Cached, because every displayed figure is rounded to a minor unit. */
+export function minorUnit(decimals: number): Exact {
+  minorUnitsByDecimals[decimals] ??= new Fraction(1n, BigInt(`1${'0'.repeat(decimals)}`));
+  return minorUnitsByDecimals[decimals];
+}

@@ -2,17 +2,14 @@ import { useState } from 'react';
 import { Card } from '@/components/layout/Card';
 import { ListRow } from '@/components/layout/ListRow';
 import { BREAK_EVEN, solvedPrice, solvePrice } from '@/logic/sale/solve';
-import type { LiveForm } from '@/state/useForm';
+import { type LiveForm, useFormSnapshot } from '@/state/useForm';
 import { adviceText } from '@/wording/calculators';
 import { PriceAdviceSheet } from './PriceAdviceSheet';
 
-export function BreakEvenRow({
-  live: { format, reading, edit, demandInputs },
-}: {
-  live: LiveForm<'margin' | 'delivery'>;
-}) {
+export function BreakEvenRow({ live }: { live: LiveForm<'margin' | 'delivery'> }) {
+  const { format, edit, demandInputs } = live;
   const [open, setOpen] = useState(false);
-  const order = reading.inputs;
+  const order = useFormSnapshot(live).reading.inputs;
   const breakEven = order && solvedPrice(solvePrice(order, BREAK_EVEN, format.decimals));
   return (
     <Card>

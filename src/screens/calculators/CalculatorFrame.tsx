@@ -4,11 +4,11 @@ import { Button, ButtonRow, TextButton } from '@/components/layout/Buttons';
 import { Notice } from '@/components/layout/Notice';
 import { PinnedResult } from '@/components/results/PinnedResult';
 import { ResultCard } from '@/components/results/ResultCard';
-import { calculatorFor } from '@/logic/calculators';
+import { calculatorFor, type InputsOf } from '@/logic/calculators';
 import type { CalculatorType } from '@/logic/records/data';
 import { calculatorReport } from '@/logic/report/report';
 import { useWorkspace } from '@/state/hooks';
-import type { LiveForm } from '@/state/useForm';
+import { type LiveForm, useFormSnapshot } from '@/state/useForm';
 import { frameText, typeNames } from '@/wording/calculators';
 import { commonText } from '@/wording/common';
 import { nextStep } from '@/wording/fields';
@@ -17,6 +17,22 @@ import { ShareButtons } from '../report/ShareButtons';
 import { Page } from '../shell/Page';
 import { SaveSheet } from './SaveSheet';
 
+interface LiveResultProps<Type extends CalculatorType> {
+  live: LiveForm<Type>;
+  actions?: ReactNode;
+}
+
+function LiveResultCard<Type extends CalculatorType>({ live, actions }: LiveResultProps<Type>) {
+  const { reading } = useFormSnapshot(live);
+  const outcome = calculatorFor(live.type).describe(reading.inputs, live.format);
+  return <ResultCard outcome={outcome} prompt={nextStep(reading)} actions={actions} />;
+}
+
+function LivePinnedResult<Type extends CalculatorType>({ live }: LiveResultProps<Type>) {
+  const { reading } = useFormSnapshot(live);
+  return <PinnedResult outcome={calculatorFor(live.type).describe(reading.inputs, live.format)} />;
+}
+
 interface Props<Type extends CalculatorType> {
   live: LiveForm<Type>;
   children: ReactNode;
@@ -24,13 +40,12 @@ interface Props<Type extends CalculatorType> {
 
 /** All that the six calculators share: the result, Clear, help, and the Save, PDF and Share bar. */
 export function CalculatorFrame<Type extends CalculatorType>({ live, children }: Props<Type>) {
-  const { type, item, slot, isEdited, format, reading, demandInputs } = live;
+  const { type, item, slot, isEdited, format, demandInputs } = live;
   const { drafts, toasts } = useWorkspace();
   const navigation = useNavigation();
-  const [saving, setSaving] = useState(false);
+  const [inputsToSave, setInputsToSave] = useState<InputsOf<Type> | null>(null);
   const [resumed, setResumed] = useState(Boolean(item) && isEdited);
   if (resumed && !isEdited) setResumed(false);
-  const outcome = calculatorFor(type).describe(reading.inputs, format);
 
   function clear() {
     const cleared = drafts.store.getState()[slot];
@@ -60,14 +75,14 @@ export function CalculatorFrame<Type extends CalculatorType>({ live, children }:
       subtitle={item && (isEdited ? frameText.edited(item.name) : item.name)}
       help={type}
       headerActions={<TextButton label={frameText.clear} onPress={clear} />}
-      pinned={<PinnedResult outcome={outcome} />}
+      pinned={<LivePinnedResult live={live} />}
       footer={
         <ButtonRow>
           <Button
             kind="filled"
             icon="bookmark-outline"
             label={commonText.save}
-            onPress={() => setSaving(Boolean(demandInputs()))}
+            onPress={() => setInputsToSave(demandInputs())}
           />
           <ShareButtons buildReport={buildReport} />
         </ButtonRow>
@@ -78,15 +93,12 @@ export function CalculatorFrame<Type extends CalculatorType>({ live, children }:
           <TextButton label={frameText.revert} onPress={() => drafts.put(slot, undefined)} />
         </Notice>
       )}
-      <ResultCard
-        outcome={outcome}
-        prompt={nextStep(reading)}
+      <LiveResultCard
+        live={live}
         actions={<TextButton icon="document-text-outline" label={reportText.open} onPress={preview} />}
       />
       {children}
-      {saving && reading.inputs && (
-        <SaveSheet live={live} inputs={reading.inputs} onClose={() => setSaving(false)} />
-      )}
+      {inputsToSave && <SaveSheet live={live} inputs={inputsToSave} onClose={() => setInputsToSave(null)} />}
     </Page>
   );
 }

@@ -7,11 +7,11 @@ import type { Formatter } from '@/logic/numbers/format';
 import { carriedUnitCost, costRecipe } from '@/logic/recipes/costing';
 import type { SavedRecipe } from '@/logic/records/data';
 import type { ChargesForm } from '@/logic/records/forms';
+import type { EditForm, FormStore } from '@/state/formStore';
 import { useStored } from '@/state/hooks';
-import { type EditForm, useSavedItem } from '@/state/useForm';
+import { useFormValue, useSavedItem } from '@/state/useForm';
 import { formText } from '@/wording/calculators';
 import { recipeText } from '@/wording/recipes';
-import type { Editing } from './SaleFields';
 
 export function useRecipes(currency: string): SavedRecipe[] {
   return useStored('calculations').filter(
@@ -52,20 +52,18 @@ function RecipeButton({ format, edit }: { format: Formatter; edit: EditForm<Char
 }
 
 /** The item's cost, typed or taken from a saved recipe. Typing over it unlinks it. */
-export function CostField({
-  live: { form, format, reading, edit },
-  label,
-}: {
-  live: Editing<ChargesForm>;
-  label: string;
-}) {
-  const recipe = useSavedItem(form.sourceId);
+export function CostField({ live, label }: { live: FormStore<ChargesForm>; label: string }) {
+  const { format, edit } = live;
+  const value = useFormValue(live, ({ form }) => form.cost);
+  const mark = useFormValue(live, ({ reading }) => reading.marks.cost);
+  const sourceId = useFormValue(live, ({ form }) => form.sourceId);
+  const recipe = useSavedItem(sourceId);
   return (
     <NumberRow
       label={label}
       note={recipe && recipeText.linkedTo(recipe.name)}
-      value={form.cost}
-      mark={reading.marks.cost}
+      value={value}
+      mark={mark}
       money={format}
       accessory={<RecipeButton format={format} edit={edit} />}
       onChange={(cost) => edit({ cost, sourceId: undefined })}

@@ -2,6 +2,7 @@ import { Button, ButtonRow } from '@/components/layout/Buttons';
 import { Footnote, Group } from '@/components/layout/Card';
 import { marginCalculator } from '@/logic/calculators/margin';
 import { FEE_KINDS } from '@/logic/records/inputs';
+import { type LiveForm, useFormSnapshot } from '@/state/useForm';
 import { formText, frameText } from '@/wording/calculators';
 import { labels } from '@/wording/fields';
 import { CalculatorFrame } from './CalculatorFrame';
@@ -11,9 +12,25 @@ import { DiscountField, FoldedFees, NumberField, QuantityField, VatFields } from
 import { useCalculator } from './useCalculator';
 import { useCarry } from './useCarry';
 
+function OptionalFees({ live }: { live: LiveForm<'discount'> }) {
+  const { form, reading } = useFormSnapshot(live);
+  return (
+    <FoldedFees
+      title={formText.feesAndVat}
+      live={live}
+      kinds={FEE_KINDS}
+      order={reading.inputs}
+      alsoFilled={Boolean(form.vatRate) || form.quantity !== '1'}
+    >
+      <QuantityField live={live} />
+      <VatFields live={live} />
+    </FoldedFees>
+  );
+}
+
 export function DiscountScreen() {
   const live = useCalculator('discount');
-  const { form, format, reading, edit, demandInputs } = live;
+  const { format, demandInputs } = live;
   const carry = useCarry(format);
 
   function openInMargin() {
@@ -27,18 +44,9 @@ export function DiscountScreen() {
         <NumberField live={live} name="price" label={labels.price} isMoney />
         <CostField live={live} label={labels.cost} />
         <DiscountField live={live} />
-        <ProfileChips fees={form.fees} format={format} edit={edit} />
+        <ProfileChips live={live} />
       </Group>
-      <FoldedFees
-        title={formText.feesAndVat}
-        live={live}
-        kinds={FEE_KINDS}
-        order={reading.inputs}
-        alsoFilled={Boolean(form.vatRate) || form.quantity !== '1'}
-      >
-        <QuantityField live={live} />
-        <VatFields live={live} />
-      </FoldedFees>
+      <OptionalFees live={live} />
       <Footnote>{formText.perOrderNote}</Footnote>
       <ButtonRow>
         <Button label={frameText.openInMargin} onPress={openInMargin} />

@@ -1,5 +1,6 @@
 import { Group } from '@/components/layout/Card';
 import { FEE_KINDS, type FeeKind } from '@/logic/records/inputs';
+import { type LiveForm, useFormSnapshot } from '@/state/useForm';
 import { formText } from '@/wording/calculators';
 import { labels } from '@/wording/fields';
 import { BreakEvenRow } from './BreakEvenRow';
@@ -20,9 +21,13 @@ const LAYOUTS = {
   delivery: layout(labels.menuPrice, ['platform', 'payment', 'delivery', 'packaging']),
 };
 
+function OptionalFees({ live, kinds }: { live: LiveForm<'margin' | 'delivery'>; kinds: FeeKind[] }) {
+  const { reading } = useFormSnapshot(live);
+  return <FoldedFees title={formText.moreCosts} live={live} kinds={kinds} order={reading.inputs} />;
+}
+
 function OrderScreen({ type }: { type: keyof typeof LAYOUTS }) {
   const live = useCalculator(type);
-  const { form, format, reading, edit } = live;
   const { priceLabel, shown, folded } = LAYOUTS[type];
   return (
     <CalculatorFrame live={live}>
@@ -30,7 +35,7 @@ function OrderScreen({ type }: { type: keyof typeof LAYOUTS }) {
         <NumberField live={live} name="price" label={priceLabel} isMoney />
         <CostField live={live} label={labels.cost} />
         <FeeFields live={live} kinds={shown} />
-        <ProfileChips fees={form.fees} format={format} edit={edit} />
+        <ProfileChips live={live} />
       </Group>
       <BreakEvenRow live={live} />
       <Group note={formText.perOrderNote}>
@@ -38,7 +43,7 @@ function OrderScreen({ type }: { type: keyof typeof LAYOUTS }) {
         <DiscountField live={live} />
         <VatFields live={live} />
       </Group>
-      <FoldedFees title={formText.moreCosts} live={live} kinds={folded} order={reading.inputs} />
+      <OptionalFees live={live} kinds={folded} />
     </CalculatorFrame>
   );
 }

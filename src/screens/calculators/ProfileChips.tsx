@@ -3,22 +3,18 @@ import { View } from 'react-native';
 import { Chip, ChipStrip } from '@/components/fields/Chips';
 import { useCardStyles } from '@/components/layout/Card';
 import { inCurrency } from '@/logic/numbers/currencies';
-import type { Formatter } from '@/logic/numbers/format';
 import type { PlatformProfile } from '@/logic/records/data';
-import type { ChargesForm, FeeForm } from '@/logic/records/forms';
+import type { ChargesForm } from '@/logic/records/forms';
 import { formUsesProfile, profileFeeForms, replaceFees } from '@/logic/sale/profiles';
+import type { FormStore } from '@/state/formStore';
 import { useStored, useWorkspace } from '@/state/hooks';
-import type { EditForm } from '@/state/useForm';
+import { useFormValue } from '@/state/useForm';
 import { profileText } from '@/wording/settings';
 import { ProfileSheet } from '../settings/ProfileSheet';
 
-interface Props {
-  fees: FeeForm[];
-  format: Formatter;
-  edit: EditForm<ChargesForm>;
-}
-
-export function ProfileChips({ fees, format, edit }: Props) {
+export function ProfileChips({ live }: { live: FormStore<ChargesForm> }) {
+  const { format, edit } = live;
+  const fees = useFormValue(live, ({ form }) => form.fees);
   const { toasts } = useWorkspace();
   const profiles = useStored('profiles');
   const card = useCardStyles();

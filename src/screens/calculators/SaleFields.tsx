@@ -5,26 +5,17 @@ import { NumberRow, type NumberRowProps } from '@/components/fields/NumberRow';
 import { SwitchRow } from '@/components/fields/SwitchRow';
 import { Fold } from '@/components/layout/Fold';
 import { sum } from '@/logic/numbers/exact';
-import type { Formatter } from '@/logic/numbers/format';
-import type { FieldMarks } from '@/logic/numbers/formReader';
 import type { ChargesForm, FeeForm, SaleForm } from '@/logic/records/forms';
 import type { FeeKind, SaleInputs } from '@/logic/records/inputs';
 import { feeIsFilled } from '@/logic/sale/feeForm';
 import { settleSale } from '@/logic/sale/sale';
-import type { EditForm } from '@/state/useForm';
+import type { FormStore } from '@/state/formStore';
+import { useFormSnapshot, useFormValue } from '@/state/useForm';
 import { feeLabels, labels } from '@/wording/fields';
-
-/** The part of a live form that its rows need. */
-export interface Editing<Form> {
-  form: Form;
-  format: Formatter;
-  reading: { marks: FieldMarks };
-  edit: EditForm<Form>;
-}
 
 type FieldProps<Name extends string> = Omit<NumberRowProps, 'value' | 'onChange' | 'mark' | 'money'> & {
   name: Name;
-  live: NoInfer<Editing<Record<Name, string>>>;
+  live: NoInfer<FormStore<Record<Name, string>>>;
   isMoney?: boolean;
 };
 
@@ -37,7 +28,9 @@ export function NumberField<Name extends string>({
   unit,
   placeholder,
 }: FieldProps<Name>) {
-  const { form, format, reading, edit } = live;
+  const { format, edit } = live;
+  const value = useFormValue(live, ({ form }) => form[name]);
+  const mark = useFormValue(live, ({ reading }) => reading.marks[name]);
   const change = (text: string) => edit({ [name]: text } as Record<Name, string>);
   return (
     <NumberRow
@@ -45,46 +38,51 @@ export function NumberField<Name extends string>({
       hint={hint}
       unit={unit}
       placeholder={placeholder}
-      value={form[name]}
-      mark={reading.marks[name]}
+      value={value}
+      mark={mark}
       money={isMoney ? format : undefined}
       onChange={change}
     />
   );
 }
 
-export function QuantityField({ live }: { live: Editing<SaleForm> }) {
+export function QuantityField({ live }: { live: FormStore<SaleForm> }) {
   return <NumberField live={live} name="quantity" label={labels.quantity} placeholder="" />;
 }
 
-export function DiscountField({ live: { form, format, reading, edit } }: { live: Editing<SaleForm> }) {
+export function DiscountField({ live }: { live: FormStore<SaleForm> }) {
+  const { format, edit } = live;
+  const value = useFormValue(live, ({ form }) => form.discount);
+  const mode = useFormValue(live, ({ form }) => form.discountMode);
+  const mark = useFormValue(live, ({ reading }) => reading.marks.discount);
   return (
     <AmountOrPercentRow
       label={labels.discount}
-      value={form.discount}
-      mode={form.discountMode}
-      mark={reading.marks.discount}
+      value={value}
+      mode={mode}
+      mark={mark}
       format={format}
       onChange={(discount, discountMode) => edit({ discount, discountMode })}
     />
   );
 }
 
-export function VatFields({ live }: { live: Editing<ChargesForm> }) {
-  const { form, edit } = live;
+export function VatFields({ live }: { live: FormStore<ChargesForm> }) {
+  const { edit } = live;
+  const includesVat = useFormValue(live, ({ form }) => form.priceIncludesVat);
   return (
     <>
       <NumberField live={live} name="vatRate" label={labels.vatRate} unit="%" />
       <SwitchRow
         label={labels.priceIncludesVat}
-        value={form.priceIncludesVat}
+        value={includesVat}
         onChange={(priceIncludesVat) => edit({ priceIncludesVat })}
       />
     </>
   );
 }
 
-interface FeeProps extends Pick<Editing<ChargesForm>, 'format' | 'edit'> {
+interface FeeProps extends Pick<FormStore<ChargesForm>, 'format' | 'edit'> {
   label: string;
   fee: FeeForm;
   position: number;
@@ -99,14 +97,16 @@ const FeeField = memo(function FeeField({ label, fee, position, format, edit }: 
 });
 
 interface FeesProps {
-  live: Editing<ChargesForm>;
+  live: FormStore<ChargesForm>;
   kinds: readonly FeeKind[];
   names?: typeof feeLabels;
 }
 
-export function FeeFields({ live: { form, format, edit }, kinds, names = feeLabels }: FeesProps) {
+export function FeeFields({ live, kinds, names = feeLabels }: FeesProps) {
+  const { format, edit } = live;
+  const fees = useFormValue(live, ({ form }) => form.fees);
   return kinds.flatMap((kind) =>
-    form.fees.map(
+    fees.map(
       (fee, at) =>
         fee.kind === kind && (
           <FeeField key={at} label={names[kind]} fee={fee} position={at} format={format} edit={edit} />
@@ -126,7 +126,8 @@ interface FoldProps extends FeesProps {
 
 /** The rarer fees and the buyer's shipping, under a heading that shows what the fees come to. */
 export function FoldedFees({ title, live, kinds, order, alsoFilled, children }: FoldProps) {
-  const { form, format } = live;
+  const { format } = live;
+  const { form } = useFormSnapshot(live);
   const charged = order && settleSale(order).fees.filter(({ fee }) => kinds.includes(fee.kind));
   const filled = form.fees.some((fee) => kinds.includes(fee.kind) && feeIsFilled(fee));
   return (

@@ -1,5 +1,6 @@
 import { ChoiceRow } from '@/components/fields/ChoiceRow';
 import { Group } from '@/components/layout/Card';
+import { type LiveForm, useFormValue } from '@/state/useForm';
 import { labels, vatChoices } from '@/wording/fields';
 import { CalculatorFrame } from './CalculatorFrame';
 import { NumberField } from './SaleFields';
@@ -7,22 +8,28 @@ import { useCalculator } from './useCalculator';
 
 const DIRECTIONS = ['net', 'gross'] as const;
 
+function DirectionField({ live }: { live: LiveForm<'vat'> }) {
+  const direction = useFormValue(live, ({ form }) => form.amountIs);
+  return (
+    <ChoiceRow
+      quiet
+      label={labels.netOrGross}
+      options={DIRECTIONS}
+      names={vatChoices}
+      value={direction}
+      onChange={(amountIs) => live.edit({ amountIs })}
+    />
+  );
+}
+
 export function VatScreen() {
   const live = useCalculator('vat');
-  const { form, edit } = live;
   return (
     <CalculatorFrame live={live}>
       <Group>
         <NumberField live={live} name="amount" label={labels.amount} isMoney />
         <NumberField live={live} name="vatRate" label={labels.vatRate} unit="%" />
-        <ChoiceRow
-          quiet
-          label={labels.netOrGross}
-          options={DIRECTIONS}
-          names={vatChoices}
-          value={form.amountIs}
-          onChange={(amountIs) => edit({ amountIs })}
-        />
+        <DirectionField live={live} />
       </Group>
     </CalculatorFrame>
   );

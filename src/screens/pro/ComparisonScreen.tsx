@@ -17,7 +17,7 @@ import {
 import type { Calculation } from '@/logic/records/data';
 import { summariseProfile } from '@/logic/sale/profiles';
 import { useStored, useWorkspace } from '@/state/hooks';
-import { useForm } from '@/state/useForm';
+import { useForm, useFormSnapshot } from '@/state/useForm';
 import { commonText } from '@/wording/common';
 import { labels, nextStep, whatToFix } from '@/wording/fields';
 import { comparisonText as text } from '@/wording/pro';
@@ -33,7 +33,8 @@ function PlatformComparison() {
   const profiles = useStored('profiles');
   const hasSavedItems = useStored('calculations').length > 0;
   const live = useForm('margin', undefined, 'comparison');
-  const { form, format, reading, edit } = live;
+  const { format, edit } = live;
+  const { form, reading } = useFormSnapshot(live);
   const [productName, setProductName] = useState<string>();
   const [ticked, setTicked] = useState<string[] | null>(null);
   const [sheet, setSheet] = useState<'product' | 'profile' | null>(null);
@@ -66,7 +67,7 @@ function PlatformComparison() {
       <ResultCard outcome={{ ...outcome, bars: [] }} prompt={nextStep(reading) ?? tooFew} />
       <Group title={text.product}>
         {hasSavedItems && (
-          <ListRow label={text.useSaved} detail={productName} onPress={() => setSheet('product')} />
+          <ListRow label={text.selectSaved} detail={productName} onPress={() => setSheet('product')} />
         )}
         <NumberField live={live} name="price" label={labels.price} isMoney />
         <CostField live={live} label={labels.cost} />

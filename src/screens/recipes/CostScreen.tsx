@@ -2,8 +2,7 @@ import { useState } from 'react';
 import { Button, ButtonRow } from '@/components/layout/Buttons';
 import { Group } from '@/components/layout/Card';
 import { ListRow } from '@/components/layout/ListRow';
-import { percentOf } from '@/logic/numbers/exact';
-import { carriedUnitCost, costRecipe } from '@/logic/recipes/costing';
+import { carriedUnitCost } from '@/logic/recipes/costing';
 import { blankLine, isUntouched, nextLineId } from '@/logic/recipes/lineForm';
 import type { LineForm } from '@/logic/records/forms';
 import { MOST_LINES } from '@/logic/records/inputs';
@@ -15,22 +14,23 @@ import { CalculatorFrame } from '../calculators/CalculatorFrame';
 import { NumberField } from '../calculators/SaleFields';
 import { useCalculator } from '../calculators/useCalculator';
 import { COST_TAKERS, useCarry } from '../calculators/useCarry';
-import { LineCard } from './LineCard';
+import { RecipeLines } from './RecipeLines';
 import { SourcePicker } from './SourcePicker';
 
 export function CostScreen() {
   const live = useCalculator('cost');
-  const { item, isEdited, form, format, reading, edit, demandInputs } = live;
+  const { item, slot, isEdited, format, edit, demandInputs } = live;
   const { toasts } = useWorkspace();
   const carry = useCarry(format);
   const [picking, setPicking] = useState(false);
-  const costed = reading.inputs && costRecipe(reading.inputs);
-  const amounts = new Map(costed?.lines.map(({ line, amount }) => [line.id, amount]));
-  const hasRoom = form.lines.length < MOST_LINES;
   // Only the saved figures can be followed later.
   const sourceId = isEdited ? undefined : item?.id;
 
-  const ifRoom = (add: () => void) => () => (hasRoom ? add() : toasts.fail(recipeText.tooManyLines));
+  function runIfBelowLineLimit(addLine: () => void) {
+    if (live.getSnapshot().form.lines.length < MOST_LINES) addLine();
+    else toasts.fail(recipeText.tooManyLines);
+  }
+
   const addBlank = () => edit(({ lines }) => ({ lines: [...lines, blankLine(nextLineId(lines), format)] }));
 
   function addPicked(line: LineForm) {
@@ -59,24 +59,14 @@ export function CostScreen() {
           placeholder=""
         />
       </Group>
-      {form.lines.map((line, at) => {
-        const amount = amounts.get(line.id);
-        const share = format.percent(costed && amount && percentOf(amount, costed.total));
-        return (
-          <LineCard
-            key={line.id}
-            line={line}
-            position={at + 1}
-            amount={format.money(amount)}
-            share={share}
-            format={format}
-            edit={edit}
-          />
-        );
-      })}
+      <RecipeLines key={slot} live={live} />
       <ButtonRow>
-        <Button icon="add" label={recipeText.addLine} onPress={ifRoom(addBlank)} />
-        <Button icon="basket-outline" label={recipeText.addSaved} onPress={ifRoom(() => setPicking(true))} />
+        <Button icon="add" label={recipeText.addLine} onPress={() => runIfBelowLineLimit(addBlank)} />
+        <Button
+          icon="basket-outline"
+          label={recipeText.addSaved}
+          onPress={() => runIfBelowLineLimit(() => setPicking(true))}
+        />
       </ButtonRow>
       <Group note={sourceId ? undefined : recipeText.saveToLink}>
         {COST_TAKERS.map((type) => (

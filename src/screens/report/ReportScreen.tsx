@@ -12,7 +12,7 @@ import { dayLabel, now } from '@/logic/dates';
 import { type Calculation, CALCULATOR_TYPES, type CalculatorType } from '@/logic/records/data';
 import { calculatorReport, type Report, reportTables } from '@/logic/report/report';
 import { useFormatter } from '@/state/hooks';
-import { useForm, useSavedItem } from '@/state/useForm';
+import { useForm, useFormSnapshot, useSavedItem } from '@/state/useForm';
 import { APP_NAME, commonText, DISCLAIMER } from '@/wording/common';
 import { reportText as text } from '@/wording/report';
 import { goHome, Page } from '../shell/Page';
@@ -80,8 +80,9 @@ function Preview({ report }: { report: Report | null | undefined }) {
 }
 
 function FormPreview({ type, item }: { type: CalculatorType; item?: Calculation }) {
-  const { reading, format } = useForm(type, item);
-  return <Preview report={reading.inputs && calculatorReport(type, reading.inputs, format, item?.name)} />;
+  const live = useForm(type, item);
+  const { inputs } = useFormSnapshot(live).reading;
+  return <Preview report={inputs && calculatorReport(type, inputs, live.format, item?.name)} />;
 }
 
 /** With `type`, reports that calculator's form as it stands; with only `id`, the saved item. */

@@ -1,13 +1,12 @@
-import { memo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useState } from 'react';
+import { View } from 'react-native';
 import { Chip, ChipStrip } from '@/components/fields/Chips';
 import { ChoiceRow } from '@/components/fields/ChoiceRow';
 import { NameRow } from '@/components/fields/NameRow';
 import { IconButton } from '@/components/layout/Buttons';
 import { Card, Footnote, useCardStyles } from '@/components/layout/Card';
 import { ListRow } from '@/components/layout/ListRow';
-import { Words } from '@/components/layout/Words';
-import { type Formatter, NO_FIGURE } from '@/logic/numbers/format';
+import type { Formatter } from '@/logic/numbers/format';
 import { readForm } from '@/logic/numbers/formReader';
 import { pricePerUnitUsed } from '@/logic/recipes/costing';
 import { editLine, isUntouched, nextLineId, readLine } from '@/logic/recipes/lineForm';
@@ -15,22 +14,22 @@ import { supplyOfLine } from '@/logic/recipes/links';
 import { putRecords } from '@/logic/records/edits';
 import type { LineForm, RecipeForm } from '@/logic/records/forms';
 import { COST_GROUPS } from '@/logic/records/inputs';
+import type { EditForm } from '@/state/formStore';
 import { useStored, useWorkspace } from '@/state/hooks';
 import { newId } from '@/state/ids';
-import { type EditForm, useSavedItem } from '@/state/useForm';
-import { space } from '@/theme';
+import { useSavedItem } from '@/state/useForm';
 import { labels, whatToFix } from '@/wording/fields';
 import { groupLabels, recipeText } from '@/wording/recipes';
 import { PackRows } from './PackRows';
 
-interface Props {
+export interface LineFieldsProps {
   line: LineForm;
   position: number;
   format: Formatter;
   edit: EditForm<RecipeForm>;
 }
 
-function LineFields({ line, position, format, edit }: Props) {
+export function LineFields({ line, position, format, edit }: LineFieldsProps) {
   const card = useCardStyles();
   const { records, toasts } = useWorkspace();
   const recipe = useSavedItem(line.sourceId);
@@ -137,34 +136,3 @@ function LineFields({ line, position, format, edit }: Props) {
     </>
   );
 }
-
-/** Every key changes every share, so the share is drawn apart from the fields. */
-export const LineCard = memo(function LineCard({
-  line,
-  position,
-  format,
-  edit,
-  amount,
-  share,
-}: Props & { amount: string; share: string }) {
-  return (
-    <View role="group" aria-label={recipeText.line(position)} style={styles.line}>
-      <Words
-        testID={`result-line-${position}`}
-        size="note"
-        ink="secondary"
-        strong
-        figure
-        style={styles.caption}
-      >
-        {[recipeText.line(position), amount, share].filter((part) => part !== NO_FIGURE).join(' · ')}
-      </Words>
-      <LineFields line={line} position={position} format={format} edit={edit} />
-    </View>
-  );
-});
-
-const styles = StyleSheet.create({
-  line: { gap: space.snug },
-  caption: { paddingHorizontal: space.gutter },
-});
