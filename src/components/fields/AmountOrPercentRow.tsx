@@ -73,7 +73,7 @@ const useStyles = themedStyles((palette) => ({
     backgroundColor: palette.well,
   },
   option: {
-    minWidth: 22,
+    minWidth: 18,
     alignItems: 'center',
     paddingHorizontal: 3,
     paddingVertical: 5,

@@ -3,6 +3,7 @@ import { ScrollView, View } from 'react-native';
 import { radius, space } from '@/theme';
 import { Icon, type IconName } from '../layout/Icon';
 import { Tap } from '../layout/Tap';
+import { useLargeText } from '../layout/useLargeText';
 import { Words } from '../layout/Words';
 import { themedStyles } from '../themed';
 
@@ -15,6 +16,7 @@ interface ChipProps {
 
 export function Chip({ label, icon, chosen, onPress }: ChipProps) {
   const styles = useStyles();
+  const isLargeText = useLargeText();
   const ink = chosen ? 'onFill' : 'text';
   return (
     <Tap
@@ -26,7 +28,7 @@ export function Chip({ label, icon, chosen, onPress }: ChipProps) {
     >
       <View style={[styles.chip, chosen && styles.chosen]}>
         {icon && <Icon name={icon} ink={ink} size={14} />}
-        <Words size="body" ink={ink} numberOfLines={1}>
+        <Words size="body" ink={ink} numberOfLines={isLargeText ? 2 : 1}>
           {label}
         </Words>
       </View>
@@ -52,7 +54,7 @@ export function ChipStrip({ wraps, children }: { wraps?: boolean; children: Reac
 const useStyles = themedStyles((palette) => ({
   strip: { flexDirection: 'row', columnGap: space.snug },
   wrapping: { flexWrap: 'wrap' },
-  target: { justifyContent: 'center', maxWidth: 250 },
+  target: { justifyContent: 'center', maxWidth: 250, paddingVertical: space.hair },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',

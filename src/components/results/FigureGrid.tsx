@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import type { Figure } from '@/logic/outcome/outcome';
 import { space } from '@/theme';
+import { useLargeText } from '../layout/useLargeText';
 import { Words } from '../layout/Words';
 import { Copyable } from './Copyable';
 
@@ -18,9 +19,10 @@ function FigureTile({ id, label, text }: Figure) {
 }
 
 export function FigureGrid({ figures }: { figures: Figure[] }) {
+  const isLargeText = useLargeText();
   if (figures.length === 0) return null;
   return (
-    <View style={styles.grid}>
+    <View style={[styles.grid, isLargeText && styles.largeTextGrid]}>
       {figures.map((figure) => (
         <FigureTile key={figure.id} {...figure} />
       ))}
@@ -30,5 +32,6 @@ export function FigureGrid({ figures }: { figures: Figure[] }) {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.snug },
+  largeTextGrid: { columnGap: space.inner },
   tile: { flexGrow: 1, minWidth: '33%', maxWidth: '100%', paddingHorizontal: space.hair },
 });

@@ -4,6 +4,7 @@ import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/R
 import { BAR_TEXT_SCALE, IconButton } from '@/components/layout/Buttons';
 import { useCardStyles } from '@/components/layout/Card';
 import { Icon } from '@/components/layout/Icon';
+import { RowTitle } from '@/components/layout/RowTitle';
 import { Tap } from '@/components/layout/Tap';
 import { Words } from '@/components/layout/Words';
 import { themedStyles } from '@/components/themed';
@@ -73,9 +74,7 @@ export const HistoryRow = memo(function HistoryRow({ item, onMenu }: Props) {
         {/* With a mouse, the end of a swipe also counts as a press. */}
         <Tap testID="history-item" onPress={() => swipedId || openItem(item)} style={styles.main}>
           <View style={card.spread}>
-            <Words strong numberOfLines={1} style={styles.name}>
-              {item.name}
-            </Words>
+            <RowTitle strong>{item.name}</RowTitle>
             <Words size="title" ink={tone} strong figure>
               {amount}
               <Words size="tab" ink={tone}>
@@ -115,7 +114,6 @@ const useStyles = themedStyles((palette) => ({
   main: { gap: space.tight, paddingVertical: space.snug + space.hair, paddingRight: space.gutter },
   detail: { marginRight: 2 * size.target - space.gutter },
   buttons: { position: 'absolute', right: space.tight, bottom: 0, flexDirection: 'row' },
-  name: { flexGrow: 1, flexBasis: '35%' },
   star: { alignItems: 'center', justifyContent: 'center' },
   actions: { width: 2 * SWIPE_ACTION_WIDTH, flexDirection: 'row' },
   action: { flex: 1, alignItems: 'center', justifyContent: 'center' },

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { Icon, type IconName, IconTile } from '@/components/layout/Icon';
 import { Tap } from '@/components/layout/Tap';
+import { useLargeText } from '@/components/layout/useLargeText';
 import { Words } from '@/components/layout/Words';
 import { themedStyles } from '@/components/themed';
 import { radius, space } from '@/theme';
@@ -20,9 +21,6 @@ export const FEATURE_ICONS = {
   summary: 'albums-outline',
 } as const;
 
-/** Past this text size a title no longer fits in half the screen. */
-const ONE_COLUMN_SCALE = 1.3;
-
 interface Props {
   title: string;
   question: string;
@@ -34,13 +32,13 @@ interface Props {
 
 export function Tile({ title, question, icon, colour, locked, onPress }: Props) {
   const styles = useStyles();
-  const { fontScale } = useWindowDimensions();
+  const isLargeText = useLargeText();
   return (
     <Tap
       aria-label={locked ? `${title}, ${proText.locked}` : title}
       accessibilityHint={question}
       onPress={onPress}
-      style={[styles.tile, fontScale > ONE_COLUMN_SCALE && styles.wide]}
+      style={[styles.tile, isLargeText && styles.wide]}
     >
       <View style={styles.top}>
         <IconTile name={icon} colour={colour} />

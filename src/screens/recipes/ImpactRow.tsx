@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { useCardStyles } from '@/components/layout/Card';
 import { Icon } from '@/components/layout/Icon';
+import { RowTitle } from '@/components/layout/RowTitle';
 import { Tap } from '@/components/layout/Tap';
 import { type Ink, Words } from '@/components/layout/Words';
 import type { Formatter } from '@/logic/numbers/format';
@@ -47,9 +48,7 @@ export function ImpactRow({
       <Icon name={checked ? 'checkmark-circle' : 'ellipse-outline'} ink={checked ? 'action' : 'secondary'} />
       <View style={card.grow}>
         <View style={card.spread}>
-          <Words strong fill numberOfLines={1}>
-            {item.name}
-          </Words>
+          <RowTitle strong>{item.name}</RowTitle>
           <Words size="note" ink="secondary">
             {typeNames[item.type]}
           </Words>

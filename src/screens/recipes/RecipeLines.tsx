@@ -2,6 +2,7 @@ import { memo, useState } from 'react';
 import { View } from 'react-native';
 import { Card, useCardStyles } from '@/components/layout/Card';
 import { Icon } from '@/components/layout/Icon';
+import { RowTitle } from '@/components/layout/RowTitle';
 import { Tap } from '@/components/layout/Tap';
 import { Words } from '@/components/layout/Words';
 import { percentOf } from '@/logic/numbers/exact';
@@ -43,12 +44,12 @@ const RecipeLine = memo(function RecipeLine(props: RecipeLineProps) {
     return (
       <Card>
         <Tap aria-expanded={false} onPress={() => setExpanded(true)} style={[card.row, card.line]}>
-          <Words fill numberOfLines={1}>
-            {line.name.trim() || positionLabel}
-          </Words>
-          <Words testID={testID} size="body" ink="secondary" figure>
-            {costText ?? NO_FIGURE}
-          </Words>
+          <View style={[card.spread, card.grow]}>
+            <RowTitle>{line.name.trim() || positionLabel}</RowTitle>
+            <Words testID={testID} size="body" ink="secondary" figure>
+              {costText ?? NO_FIGURE}
+            </Words>
+          </View>
           <Icon name="chevron-down" size={18} />
         </Tap>
       </Card>
