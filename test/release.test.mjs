@@ -34,16 +34,29 @@ for (const platform of ['ios', 'android']) {
   });
 }
 
-test('the native config turns cloud backup off and asks for no unused permission', () => {
-  const { ios, android } = JSON.parse(expo('config', '--type', 'introspect', '--json'))._internal.modResults;
-  const { application, 'uses-permission': permissions } = android.manifest.manifest;
-  const requested = permissions
+const { ios, android } = JSON.parse(expo('config', '--type', 'introspect', '--json'))._internal.modResults;
+
+test('the Android manifest disables cloud backup', () => {
+  assert.equal(android.manifest.manifest.application[0].$['android:allowBackup'], 'false');
+});
+
+test('the Android manifest requests only INTERNET and VIBRATE', () => {
+  const permissionNames = android.manifest.manifest['uses-permission']
     .filter(({ $ }) => $['tools:node'] !== 'remove')
     .map(({ $ }) => $['android:name']);
-  assert.equal(application[0].$['android:allowBackup'], 'false');
-  assert.deepEqual(requested.sort(), ['android.permission.INTERNET', 'android.permission.VIBRATE']);
-  assert.deepEqual(
-    Object.keys(ios.infoPlist).filter((key) => key.endsWith('UsageDescription')),
-    [],
+  assert.deepEqual(permissionNames.sort(), ['android.permission.INTERNET', 'android.permission.VIBRATE']);
+});
+
+test('Info.plist requests no permission', () => {
+  const permissionKeys = Object.keys(ios.infoPlist).filter((key) => key.endsWith('UsageDescription'));
+  assert.deepEqual(permissionKeys, []);
+});
+
+// A mirrored layout would reverse the price slider relative to its touch coordinates.
+test('right-to-left layout is disabled on both platforms', () => {
+  const androidFlag = android.strings.resources.string.find(
+    ({ $ }) => $.name === 'ExpoLocalization_supportsRTL',
   );
+  assert.equal(androidFlag._, 'false');
+  assert.equal(ios.infoPlist.ExpoLocalization_supportsRTL, false);
 });

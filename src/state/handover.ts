@@ -2,8 +2,6 @@ import { causeOf } from '@/db/read';
 import type { Documents } from '@/services/documents';
 import type { Toasts } from './toasts';
 
-export type HandOver = ReturnType<typeof createHandOver>;
-
 /** The second tap of a double tap can land after a quick job has finished. */
 const DOUBLE_TAP_MS = 400;
 
