@@ -45,7 +45,7 @@ export function CardList<Entry>({ entries, renderRow, header, empty, query }: Pr
       ListEmptyComponent={empty}
       initialNumToRender={11}
       maxToRenderPerBatch={5}
-      windowSize={3}
+      windowSize={5}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[listLayout.column, styles.content]}
     />
