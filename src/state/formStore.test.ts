@@ -11,7 +11,7 @@ async function createVatFormStore() {
   const formStore = createFormStore({
     drafts,
     type: 'vat',
-    slot: 'vat',
+    draftKey: 'vat',
     initialForm: INITIAL_FORM,
     format: formatIn(),
   });
@@ -20,7 +20,7 @@ async function createVatFormStore() {
 
 test('getSnapshot parses the edited form', async () => {
   const { formStore } = await createVatFormStore();
-  formStore.edit({ amount: '12,5' });
+  formStore.editForm({ amount: '12,5' });
   expect(formStore.getSnapshot().reading.inputs).toEqual({ amount: 12.5, vatRate: 20, amountIs: 'net' });
 });
 
@@ -28,21 +28,21 @@ test('getSnapshot returns the same object until the form changes', async () => {
   const { formStore } = await createVatFormStore();
   const snapshot = formStore.getSnapshot();
   expect(formStore.getSnapshot()).toBe(snapshot);
-  formStore.edit({ amount: '1' });
+  formStore.editForm({ amount: '1' });
   expect(formStore.getSnapshot()).not.toBe(snapshot);
 });
 
 test('editing back to initialForm removes the draft', async () => {
   const { drafts, formStore } = await createVatFormStore();
-  formStore.edit({ amount: '1' });
+  formStore.editForm({ amount: '1' });
   expect(drafts.store.getState()).toHaveProperty('vat');
-  formStore.edit({ amount: '' });
+  formStore.editForm({ amount: '' });
   expect(drafts.store.getState()).toEqual({});
 });
 
 test("editing back to initialForm keeps a draft's currency", async () => {
   const { drafts, formStore } = await createVatFormStore();
   drafts.put('vat', { type: 'vat', currency: 'KRW', form: { ...INITIAL_FORM, amount: '1' } });
-  formStore.edit({ amount: '' });
+  formStore.editForm({ amount: '' });
   expect(drafts.store.getState().vat.currency).toBe('KRW');
 });

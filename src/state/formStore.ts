@@ -14,7 +14,7 @@ export interface FormSnapshot<Form, Inputs> {
 
 export interface FormStore<Form, Inputs = unknown> {
   format: Formatter;
-  edit: EditForm<Form>;
+  editForm: EditForm<Form>;
   subscribe(onChange: () => void): () => void;
   /** Returns the same object until the form changes, so all subscribers share one parse. */
   getSnapshot(): FormSnapshot<Form, Inputs>;
@@ -24,8 +24,8 @@ interface FormStoreOptions<Type extends CalculatorType> {
   drafts: Workspace['drafts'];
   type: Type;
   /** The form's key in `drafts`. */
-  slot: string;
-  /** The form while `slot` has no draft. */
+  draftKey: string;
+  /** The form while `draftKey` has no draft. */
   initialForm: FormOf<Type>;
   format: Formatter;
 }
@@ -33,14 +33,14 @@ interface FormStoreOptions<Type extends CalculatorType> {
 export function createFormStore<Type extends CalculatorType>({
   drafts,
   type,
-  slot,
+  draftKey,
   initialForm,
   format,
 }: FormStoreOptions<Type>): FormStore<FormOf<Type>, InputsOf<Type>> {
   let snapshot: FormSnapshot<FormOf<Type>, InputsOf<Type>> | undefined;
 
   function getDraft() {
-    const draft = drafts.store.getState()[slot];
+    const draft = drafts.store.getState()[draftKey];
     return draft?.type === type ? draft : undefined;
   }
 
@@ -58,8 +58,8 @@ export function createFormStore<Type extends CalculatorType>({
     const { form } = getSnapshot();
     const nextForm = { ...form, ...(typeof change === 'function' ? change(form) : change) };
     const isUnchanged = !draft?.currency && JSON.stringify(nextForm) === JSON.stringify(initialForm);
-    drafts.put(slot, isUnchanged ? undefined : ({ ...draft, type, form: nextForm } as Draft));
+    drafts.put(draftKey, isUnchanged ? undefined : ({ ...draft, type, form: nextForm } as Draft));
   };
 
-  return { format, edit: editForm, subscribe: drafts.store.subscribe, getSnapshot };
+  return { format, editForm, subscribe: drafts.store.subscribe, getSnapshot };
 }

@@ -6,7 +6,7 @@ import { whatToFix } from '@/wording/fields';
 import { createFormStore, type FormSnapshot, type FormStore } from './formStore';
 import { useFormatter, useSetting, useWorkspace } from './hooks';
 
-export type LiveForm<Type extends CalculatorType> = ReturnType<typeof useForm<Type>>;
+export type CalculatorFormStore<Type extends CalculatorType> = ReturnType<typeof useForm<Type>>;
 
 export const useSavedItem = (id: string | undefined) =>
   useStore(useWorkspace().contents, ({ data }) =>
@@ -28,16 +28,16 @@ export const useFormSnapshot = <Form, Inputs>({ subscribe, getSnapshot }: FormSt
 /** A calculator's form: its draft if there is one, else the saved item, else blank. */
 export function useForm<Type extends CalculatorType>(
   type: Type,
-  opened?: Calculation,
-  newFormSlot: string = type,
+  savedItem?: Calculation,
+  newFormDraftKey: string = type,
 ) {
   const { drafts, toasts } = useWorkspace();
   const defaultVat = useSetting('defaultVat');
   const pricesIncludeVat = useSetting('pricesIncludeVat');
-  const item = opened?.type === type ? opened : undefined;
-  const slot = item?.id ?? newFormSlot;
-  const isEdited = useStore(drafts.store, (draftsBySlot) => draftsBySlot[slot]?.type === type);
-  const draftCurrency = useStore(drafts.store, (draftsBySlot) => draftsBySlot[slot]?.currency);
+  const item = savedItem?.type === type ? savedItem : undefined;
+  const draftKey = item?.id ?? newFormDraftKey;
+  const isEdited = useStore(drafts.store, (draftsBySlot) => draftsBySlot[draftKey]?.type === type);
+  const draftCurrency = useStore(drafts.store, (draftsBySlot) => draftsBySlot[draftKey]?.currency);
   const format = useFormatter(item?.currency ?? draftCurrency);
 
   const formStore = useMemo(() => {
@@ -45,15 +45,15 @@ export function useForm<Type extends CalculatorType>(
     const initialForm = item
       ? (calculatorFor(item.type).toForm(item.inputs, format) as FormOf<Type>)
       : calculatorFor(type).blank({ defaultVat, pricesIncludeVat }, format);
-    return createFormStore({ drafts, type, slot, initialForm, format });
-  }, [drafts, type, slot, item, defaultVat, pricesIncludeVat, format]);
+    return createFormStore({ drafts, type, draftKey, initialForm, format });
+  }, [drafts, type, draftKey, item, defaultVat, pricesIncludeVat, format]);
 
   /** Returns the parsed inputs, or null after showing a toast that names the invalid fields. */
-  function demandInputs() {
+  function requireInputs() {
     const { reading } = formStore.getSnapshot();
     if (!reading.inputs) toasts.fail(whatToFix(reading));
     return reading.inputs;
   }
 
-  return { ...formStore, type, item, slot, isEdited, demandInputs };
+  return { ...formStore, type, item, draftKey, isEdited, requireInputs };
 }

@@ -8,7 +8,7 @@ import { calculatorFor, type InputsOf } from '@/logic/calculators';
 import type { CalculatorType } from '@/logic/records/data';
 import { calculatorReport } from '@/logic/report/report';
 import { useWorkspace } from '@/state/hooks';
-import { type LiveForm, useFormSnapshot } from '@/state/useForm';
+import { type CalculatorFormStore, useFormSnapshot } from '@/state/useForm';
 import { frameText, typeNames } from '@/wording/calculators';
 import { commonText } from '@/wording/common';
 import { nextStep } from '@/wording/fields';
@@ -17,30 +17,30 @@ import { ShareButtons } from '../report/ShareButtons';
 import { Page } from '../shell/Page';
 import { SaveSheet } from './SaveSheet';
 
-interface LiveResultProps<Type extends CalculatorType> {
-  live: LiveForm<Type>;
+interface FormResultProps<Type extends CalculatorType> {
+  formStore: CalculatorFormStore<Type>;
   actions?: ReactNode;
 }
 
-function LiveResultCard<Type extends CalculatorType>({ live, actions }: LiveResultProps<Type>) {
-  const { reading } = useFormSnapshot(live);
-  const outcome = calculatorFor(live.type).describe(reading.inputs, live.format);
+function FormResultCard<Type extends CalculatorType>({ formStore, actions }: FormResultProps<Type>) {
+  const { reading } = useFormSnapshot(formStore);
+  const outcome = calculatorFor(formStore.type).describe(reading.inputs, formStore.format);
   return <ResultCard outcome={outcome} prompt={nextStep(reading)} actions={actions} />;
 }
 
-function LivePinnedResult<Type extends CalculatorType>({ live }: LiveResultProps<Type>) {
-  const { reading } = useFormSnapshot(live);
-  return <PinnedResult outcome={calculatorFor(live.type).describe(reading.inputs, live.format)} />;
+function FormPinnedResult<Type extends CalculatorType>({ formStore }: FormResultProps<Type>) {
+  const { reading } = useFormSnapshot(formStore);
+  return <PinnedResult outcome={calculatorFor(formStore.type).describe(reading.inputs, formStore.format)} />;
 }
 
 interface Props<Type extends CalculatorType> {
-  live: LiveForm<Type>;
+  formStore: CalculatorFormStore<Type>;
   children: ReactNode;
 }
 
 /** All that the six calculators share: the result, Clear, help, and the Save, PDF and Share bar. */
-export function CalculatorFrame<Type extends CalculatorType>({ live, children }: Props<Type>) {
-  const { type, item, slot, isEdited, format, demandInputs } = live;
+export function CalculatorFrame<Type extends CalculatorType>({ formStore, children }: Props<Type>) {
+  const { type, item, draftKey, isEdited, format, requireInputs } = formStore;
   const { drafts, toasts } = useWorkspace();
   const navigation = useNavigation();
   const [inputsToSave, setInputsToSave] = useState<InputsOf<Type> | null>(null);
@@ -48,25 +48,25 @@ export function CalculatorFrame<Type extends CalculatorType>({ live, children }:
   if (resumed && !isEdited) setResumed(false);
 
   function clear() {
-    const cleared = drafts.store.getState()[slot];
-    drafts.put(slot, undefined);
+    const cleared = drafts.store.getState()[draftKey];
+    drafts.put(draftKey, undefined);
     router.setParams({ id: undefined });
     toasts.show({
       message: drafts.store.getState()[type] ? frameText.backToDraft : frameText.cleared,
       undo() {
-        drafts.put(slot, cleared);
+        drafts.put(draftKey, cleared);
         if (navigation.isFocused()) router.setParams({ id: item?.id });
       },
     });
   }
 
   function buildReport() {
-    const inputs = demandInputs();
+    const inputs = requireInputs();
     return inputs && calculatorReport(type, inputs, format, item?.name);
   }
 
   const preview = () =>
-    demandInputs() &&
+    requireInputs() &&
     router.navigate({ pathname: '/report', params: item ? { type, id: item.id } : { type } });
 
   return (
@@ -75,14 +75,14 @@ export function CalculatorFrame<Type extends CalculatorType>({ live, children }:
       subtitle={item && (isEdited ? frameText.edited(item.name) : item.name)}
       help={type}
       headerActions={<TextButton label={frameText.clear} onPress={clear} />}
-      pinned={<LivePinnedResult live={live} />}
+      pinned={<FormPinnedResult formStore={formStore} />}
       footer={
         <ButtonRow>
           <Button
             kind="filled"
             icon="bookmark-outline"
             label={commonText.save}
-            onPress={() => setInputsToSave(demandInputs())}
+            onPress={() => setInputsToSave(requireInputs())}
           />
           <ShareButtons buildReport={buildReport} />
         </ButtonRow>
@@ -90,15 +90,17 @@ export function CalculatorFrame<Type extends CalculatorType>({ live, children }:
     >
       {resumed && (
         <Notice text={frameText.resumed}>
-          <TextButton label={frameText.revert} onPress={() => drafts.put(slot, undefined)} />
+          <TextButton label={frameText.revert} onPress={() => drafts.put(draftKey, undefined)} />
         </Notice>
       )}
-      <LiveResultCard
-        live={live}
+      <FormResultCard
+        formStore={formStore}
         actions={<TextButton icon="document-text-outline" label={reportText.open} onPress={preview} />}
       />
       {children}
-      {inputsToSave && <SaveSheet live={live} inputs={inputsToSave} onClose={() => setInputsToSave(null)} />}
+      {inputsToSave && (
+        <SaveSheet formStore={formStore} inputs={inputsToSave} onClose={() => setInputsToSave(null)} />
+      )}
     </Page>
   );
 }

@@ -19,7 +19,7 @@ export function useRecipes(currency: string): SavedRecipe[] {
   );
 }
 
-function RecipeButton({ format, edit }: { format: Formatter; edit: EditForm<ChargesForm> }) {
+function RecipeButton({ format, editForm }: { format: Formatter; editForm: EditForm<ChargesForm> }) {
   const recipes = useRecipes(format.currency);
   const [open, setOpen] = useState(false);
   const [problem, setProblem] = useState<string | null>(null);
@@ -30,7 +30,7 @@ function RecipeButton({ format, edit }: { format: Formatter; edit: EditForm<Char
     setProblem(cost === null ? recipeText.costTooLong : null);
     if (cost === null) return;
     setOpen(false);
-    edit({ cost: format.entry(cost), sourceId: recipe.id });
+    editForm({ cost: format.entry(cost), sourceId: recipe.id });
   }
 
   return (
@@ -52,11 +52,11 @@ function RecipeButton({ format, edit }: { format: Formatter; edit: EditForm<Char
 }
 
 /** The item's cost, typed or taken from a saved recipe. Typing over it unlinks it. */
-export function CostField({ live, label }: { live: FormStore<ChargesForm>; label: string }) {
-  const { format, edit } = live;
-  const value = useFormValue(live, ({ form }) => form.cost);
-  const mark = useFormValue(live, ({ reading }) => reading.marks.cost);
-  const sourceId = useFormValue(live, ({ form }) => form.sourceId);
+export function CostField({ formStore, label }: { formStore: FormStore<ChargesForm>; label: string }) {
+  const { format, editForm } = formStore;
+  const value = useFormValue(formStore, ({ form }) => form.cost);
+  const mark = useFormValue(formStore, ({ reading }) => reading.marks.cost);
+  const sourceId = useFormValue(formStore, ({ form }) => form.sourceId);
   const recipe = useSavedItem(sourceId);
   return (
     <NumberRow
@@ -65,8 +65,8 @@ export function CostField({ live, label }: { live: FormStore<ChargesForm>; label
       value={value}
       mark={mark}
       money={format}
-      accessory={<RecipeButton format={format} edit={edit} />}
-      onChange={(cost) => edit({ cost, sourceId: undefined })}
+      accessory={<RecipeButton format={format} editForm={editForm} />}
+      onChange={(cost) => editForm({ cost, sourceId: undefined })}
     />
   );
 }

@@ -2,7 +2,7 @@ import { Button, ButtonRow } from '@/components/layout/Buttons';
 import { Footnote, Group } from '@/components/layout/Card';
 import { marginCalculator } from '@/logic/calculators/margin';
 import { FEE_KINDS } from '@/logic/records/inputs';
-import { type LiveForm, useFormSnapshot } from '@/state/useForm';
+import { type CalculatorFormStore, useFormSnapshot } from '@/state/useForm';
 import { formText, frameText } from '@/wording/calculators';
 import { labels } from '@/wording/fields';
 import { CalculatorFrame } from './CalculatorFrame';
@@ -12,41 +12,41 @@ import { DiscountField, FoldedFees, NumberField, QuantityField, VatFields } from
 import { useCalculator } from './useCalculator';
 import { useCarry } from './useCarry';
 
-function OptionalFees({ live }: { live: LiveForm<'discount'> }) {
-  const { form, reading } = useFormSnapshot(live);
+function OptionalFees({ formStore }: { formStore: CalculatorFormStore<'discount'> }) {
+  const { form, reading } = useFormSnapshot(formStore);
   return (
     <FoldedFees
       title={formText.feesAndVat}
-      live={live}
+      formStore={formStore}
       kinds={FEE_KINDS}
       order={reading.inputs}
       alsoFilled={Boolean(form.vatRate) || form.quantity !== '1'}
     >
-      <QuantityField live={live} />
-      <VatFields live={live} />
+      <QuantityField formStore={formStore} />
+      <VatFields formStore={formStore} />
     </FoldedFees>
   );
 }
 
 export function DiscountScreen() {
-  const live = useCalculator('discount');
-  const { format, demandInputs } = live;
+  const formStore = useCalculator('discount');
+  const { format, requireInputs } = formStore;
   const carry = useCarry(format);
 
   function openInMargin() {
-    const inputs = demandInputs();
+    const inputs = requireInputs();
     if (inputs) carry('margin', marginCalculator.toForm(inputs, format));
   }
 
   return (
-    <CalculatorFrame live={live}>
+    <CalculatorFrame formStore={formStore}>
       <Group>
-        <NumberField live={live} name="price" label={labels.price} isMoney />
-        <CostField live={live} label={labels.cost} />
-        <DiscountField live={live} />
-        <ProfileChips live={live} />
+        <NumberField formStore={formStore} name="price" label={labels.price} isMoney />
+        <CostField formStore={formStore} label={labels.cost} />
+        <DiscountField formStore={formStore} />
+        <ProfileChips formStore={formStore} />
       </Group>
-      <OptionalFees live={live} />
+      <OptionalFees formStore={formStore} />
       <Footnote>{formText.perOrderNote}</Footnote>
       <ButtonRow>
         <Button label={frameText.openInMargin} onPress={openInMargin} />

@@ -1,6 +1,6 @@
 import { Group } from '@/components/layout/Card';
 import { FEE_KINDS, type FeeKind } from '@/logic/records/inputs';
-import { type LiveForm, useFormSnapshot } from '@/state/useForm';
+import { type CalculatorFormStore, useFormSnapshot } from '@/state/useForm';
 import { formText } from '@/wording/calculators';
 import { labels } from '@/wording/fields';
 import { BreakEvenRow } from './BreakEvenRow';
@@ -21,29 +21,35 @@ const LAYOUTS = {
   delivery: layout(labels.menuPrice, ['platform', 'payment', 'delivery', 'packaging']),
 };
 
-function OptionalFees({ live, kinds }: { live: LiveForm<'margin' | 'delivery'>; kinds: FeeKind[] }) {
-  const { reading } = useFormSnapshot(live);
-  return <FoldedFees title={formText.moreCosts} live={live} kinds={kinds} order={reading.inputs} />;
+function OptionalFees({
+  formStore,
+  kinds,
+}: {
+  formStore: CalculatorFormStore<'margin' | 'delivery'>;
+  kinds: FeeKind[];
+}) {
+  const { reading } = useFormSnapshot(formStore);
+  return <FoldedFees title={formText.moreCosts} formStore={formStore} kinds={kinds} order={reading.inputs} />;
 }
 
 function OrderScreen({ type }: { type: keyof typeof LAYOUTS }) {
-  const live = useCalculator(type);
+  const formStore = useCalculator(type);
   const { priceLabel, shown, folded } = LAYOUTS[type];
   return (
-    <CalculatorFrame live={live}>
+    <CalculatorFrame formStore={formStore}>
       <Group>
-        <NumberField live={live} name="price" label={priceLabel} isMoney />
-        <CostField live={live} label={labels.cost} />
-        <FeeFields live={live} kinds={shown} />
-        <ProfileChips live={live} />
+        <NumberField formStore={formStore} name="price" label={priceLabel} isMoney />
+        <CostField formStore={formStore} label={labels.cost} />
+        <FeeFields formStore={formStore} kinds={shown} />
+        <ProfileChips formStore={formStore} />
       </Group>
-      <BreakEvenRow live={live} />
+      <BreakEvenRow formStore={formStore} />
       <Group note={formText.perOrderNote}>
-        <QuantityField live={live} />
-        <DiscountField live={live} />
-        <VatFields live={live} />
+        <QuantityField formStore={formStore} />
+        <DiscountField formStore={formStore} />
+        <VatFields formStore={formStore} />
       </Group>
-      <OptionalFees live={live} kinds={folded} />
+      <OptionalFees formStore={formStore} kinds={folded} />
     </CalculatorFrame>
   );
 }

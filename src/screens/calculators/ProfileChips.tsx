@@ -12,9 +12,9 @@ import { useFormValue } from '@/state/useForm';
 import { profileText } from '@/wording/settings';
 import { ProfileSheet } from '../settings/ProfileSheet';
 
-export function ProfileChips({ live }: { live: FormStore<ChargesForm> }) {
-  const { format, edit } = live;
-  const fees = useFormValue(live, ({ form }) => form.fees);
+export function ProfileChips({ formStore }: { formStore: FormStore<ChargesForm> }) {
+  const { format, editForm } = formStore;
+  const fees = useFormValue(formStore, ({ form }) => form.fees);
   const { toasts } = useWorkspace();
   const profiles = useStored('profiles');
   const card = useCardStyles();
@@ -22,7 +22,7 @@ export function ProfileChips({ live }: { live: FormStore<ChargesForm> }) {
 
   function apply(profile: PlatformProfile) {
     if (inCurrency(profile, format.currency))
-      edit((form) => ({ fees: replaceFees(form.fees, profileFeeForms(profile, format)) }));
+      editForm((form) => ({ fees: replaceFees(form.fees, profileFeeForms(profile, format)) }));
     else toasts.fail(profileText.otherCurrency(profile.name, profile.currency, format.currency));
   }
 

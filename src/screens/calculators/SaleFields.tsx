@@ -15,12 +15,12 @@ import { feeLabels, labels } from '@/wording/fields';
 
 type FieldProps<Name extends string> = Omit<NumberRowProps, 'value' | 'onChange' | 'mark' | 'money'> & {
   name: Name;
-  live: NoInfer<FormStore<Record<Name, string>>>;
+  formStore: NoInfer<FormStore<Record<Name, string>>>;
   isMoney?: boolean;
 };
 
 export function NumberField<Name extends string>({
-  live,
+  formStore,
   name,
   isMoney,
   label,
@@ -28,10 +28,10 @@ export function NumberField<Name extends string>({
   unit,
   placeholder,
 }: FieldProps<Name>) {
-  const { format, edit } = live;
-  const value = useFormValue(live, ({ form }) => form[name]);
-  const mark = useFormValue(live, ({ reading }) => reading.marks[name]);
-  const change = (text: string) => edit({ [name]: text } as Record<Name, string>);
+  const { format, editForm } = formStore;
+  const value = useFormValue(formStore, ({ form }) => form[name]);
+  const mark = useFormValue(formStore, ({ reading }) => reading.marks[name]);
+  const change = (text: string) => editForm({ [name]: text } as Record<Name, string>);
   return (
     <NumberRow
       label={label}
@@ -46,15 +46,15 @@ export function NumberField<Name extends string>({
   );
 }
 
-export function QuantityField({ live }: { live: FormStore<SaleForm> }) {
-  return <NumberField live={live} name="quantity" label={labels.quantity} placeholder="" />;
+export function QuantityField({ formStore }: { formStore: FormStore<SaleForm> }) {
+  return <NumberField formStore={formStore} name="quantity" label={labels.quantity} placeholder="" />;
 }
 
-export function DiscountField({ live }: { live: FormStore<SaleForm> }) {
-  const { format, edit } = live;
-  const value = useFormValue(live, ({ form }) => form.discount);
-  const mode = useFormValue(live, ({ form }) => form.discountMode);
-  const mark = useFormValue(live, ({ reading }) => reading.marks.discount);
+export function DiscountField({ formStore }: { formStore: FormStore<SaleForm> }) {
+  const { format, editForm } = formStore;
+  const value = useFormValue(formStore, ({ form }) => form.discount);
+  const mode = useFormValue(formStore, ({ form }) => form.discountMode);
+  const mark = useFormValue(formStore, ({ reading }) => reading.marks.discount);
   return (
     <AmountOrPercentRow
       label={labels.discount}
@@ -62,54 +62,61 @@ export function DiscountField({ live }: { live: FormStore<SaleForm> }) {
       mode={mode}
       mark={mark}
       format={format}
-      onChange={(discount, discountMode) => edit({ discount, discountMode })}
+      onChange={(discount, discountMode) => editForm({ discount, discountMode })}
     />
   );
 }
 
-export function VatFields({ live }: { live: FormStore<ChargesForm> }) {
-  const { edit } = live;
-  const includesVat = useFormValue(live, ({ form }) => form.priceIncludesVat);
+export function VatFields({ formStore }: { formStore: FormStore<ChargesForm> }) {
+  const { editForm } = formStore;
+  const includesVat = useFormValue(formStore, ({ form }) => form.priceIncludesVat);
   return (
     <>
-      <NumberField live={live} name="vatRate" label={labels.vatRate} unit="%" />
+      <NumberField formStore={formStore} name="vatRate" label={labels.vatRate} unit="%" />
       <SwitchRow
         label={labels.priceIncludesVat}
         value={includesVat}
-        onChange={(priceIncludesVat) => edit({ priceIncludesVat })}
+        onChange={(priceIncludesVat) => editForm({ priceIncludesVat })}
       />
     </>
   );
 }
 
-interface FeeProps extends Pick<FormStore<ChargesForm>, 'format' | 'edit'> {
+interface FeeProps extends Pick<FormStore<ChargesForm>, 'format' | 'editForm'> {
   label: string;
   fee: FeeForm;
   position: number;
 }
 
-const FeeField = memo(function FeeField({ label, fee, position, format, edit }: FeeProps) {
+const FeeField = memo(function FeeField({ label, fee, position, format, editForm }: FeeProps) {
   const change = (terms: Partial<FeeForm>) =>
-    edit(({ fees }) => ({
+    editForm(({ fees }) => ({
       fees: fees.map((other, at) => (at === position ? { ...other, ...terms } : other)),
     }));
   return <FeeRow label={label} fee={fee} format={format} onChange={change} />;
 });
 
 interface FeesProps {
-  live: FormStore<ChargesForm>;
+  formStore: FormStore<ChargesForm>;
   kinds: readonly FeeKind[];
   names?: typeof feeLabels;
 }
 
-export function FeeFields({ live, kinds, names = feeLabels }: FeesProps) {
-  const { format, edit } = live;
-  const fees = useFormValue(live, ({ form }) => form.fees);
+export function FeeFields({ formStore, kinds, names = feeLabels }: FeesProps) {
+  const { format, editForm } = formStore;
+  const fees = useFormValue(formStore, ({ form }) => form.fees);
   return kinds.flatMap((kind) =>
     fees.map(
       (fee, at) =>
         fee.kind === kind && (
-          <FeeField key={at} label={names[kind]} fee={fee} position={at} format={format} edit={edit} />
+          <FeeField
+            key={at}
+            label={names[kind]}
+            fee={fee}
+            position={at}
+            format={format}
+            editForm={editForm}
+          />
         ),
     ),
   );
@@ -125,9 +132,9 @@ interface FoldProps extends FeesProps {
 }
 
 /** The rarer fees and the buyer's shipping, under a heading that shows what the fees come to. */
-export function FoldedFees({ title, live, kinds, order, alsoFilled, children }: FoldProps) {
-  const { format } = live;
-  const { form } = useFormSnapshot(live);
+export function FoldedFees({ title, formStore, kinds, order, alsoFilled, children }: FoldProps) {
+  const { format } = formStore;
+  const { form } = useFormSnapshot(formStore);
   const charged = order && settleSale(order).fees.filter(({ fee }) => kinds.includes(fee.kind));
   const filled = form.fees.some((fee) => kinds.includes(fee.kind) && feeIsFilled(fee));
   return (
@@ -136,8 +143,8 @@ export function FoldedFees({ title, live, kinds, order, alsoFilled, children }: 
       filled={filled || Boolean(form.buyerShipping) || Boolean(alsoFilled)}
       subtotal={format.money(charged && sum(charged.map(({ amount }) => amount)))}
     >
-      <FeeFields live={live} kinds={kinds} />
-      <NumberField live={live} name="buyerShipping" label={labels.buyerShipping} isMoney />
+      <FeeFields formStore={formStore} kinds={kinds} />
+      <NumberField formStore={formStore} name="buyerShipping" label={labels.buyerShipping} isMoney />
       {children}
     </Fold>
   );

@@ -12,20 +12,20 @@ import { putRecords } from '@/logic/records/edits';
 import { nameFits } from '@/logic/records/values';
 import { useWorkspace } from '@/state/hooks';
 import { newId } from '@/state/ids';
-import type { LiveForm } from '@/state/useForm';
+import type { CalculatorFormStore } from '@/state/useForm';
 import { useSubmit } from '@/state/useSubmit';
 import { frameText } from '@/wording/calculators';
 import { commonText } from '@/wording/common';
 import { useRepricing } from '../recipes/useRepricing';
 
 interface Props<Type extends CalculatorType> {
-  live: LiveForm<Type>;
+  formStore: CalculatorFormStore<Type>;
   inputs: InputsOf<Type>;
   onClose(): void;
 }
 
 export function SaveSheet<Type extends CalculatorType>({
-  live: { type, item, slot, format },
+  formStore: { type, item, draftKey, format },
   inputs,
   onClose,
 }: Props<Type>) {
@@ -36,7 +36,7 @@ export function SaveSheet<Type extends CalculatorType>({
   function showSaved(id: string) {
     onClose();
     router.setParams({ id });
-    drafts.put(slot, undefined);
+    drafts.put(draftKey, undefined);
     void autosave.flush();
   }
   const repricing = useRepricing(format, submission, showSaved);

@@ -7,7 +7,7 @@ import { Words } from '@/components/layout/Words';
 import type { Formatter } from '@/logic/numbers/format';
 import { GOAL_KINDS, type PriceEnding } from '@/logic/records/inputs';
 import { endingsFor } from '@/logic/sale/endings';
-import { type LiveForm, useFormValue } from '@/state/useForm';
+import { type CalculatorFormStore, useFormValue } from '@/state/useForm';
 import { formText } from '@/wording/calculators';
 import { endingLabel, goalChoices, goalLabels, labels } from '@/wording/fields';
 import { NumberField } from './SaleFields';
@@ -19,11 +19,11 @@ interface EndingChipsProps {
 }
 
 function EndingChips({ value, format, onChange }: EndingChipsProps) {
-  const card = useCardStyles();
+  const cardStyles = useCardStyles();
   const options = endingsFor(format.decimals);
   const selectedOption = options.find((ending) => ending === value);
   return (
-    <View style={[card.row, card.block]}>
+    <View style={[cardStyles.row, cardStyles.block]}>
       <Words size="body">{labels.ending}</Words>
       <ChipStrip wraps>
         {[undefined, ...options].map((ending) => {
@@ -42,12 +42,12 @@ function EndingChips({ value, format, onChange }: EndingChipsProps) {
   );
 }
 
-export function GoalField({ live }: { live: LiveForm<'target'> }) {
-  const goalKind = useFormValue(live, ({ form }) => form.goalKind);
+export function GoalField({ formStore }: { formStore: CalculatorFormStore<'target'> }) {
+  const goalKind = useFormValue(formStore, ({ form }) => form.goalKind);
   const isMoney = goalKind === 'profit';
   return (
     <NumberField
-      live={live}
+      formStore={formStore}
       name="goal"
       label={goalLabels[goalKind]}
       isMoney={isMoney}
@@ -56,10 +56,10 @@ export function GoalField({ live }: { live: LiveForm<'target'> }) {
   );
 }
 
-export function GoalOptions({ live }: { live: LiveForm<'target'> }) {
-  const { format, edit } = live;
-  const goalKind = useFormValue(live, ({ form }) => form.goalKind);
-  const ending = useFormValue(live, ({ form }) => form.ending);
+export function GoalOptions({ formStore }: { formStore: CalculatorFormStore<'target'> }) {
+  const { format, editForm } = formStore;
+  const goalKind = useFormValue(formStore, ({ form }) => form.goalKind);
+  const ending = useFormValue(formStore, ({ form }) => form.ending);
   return (
     <Fold title={formText.goalAndEnding} filled={goalKind !== 'margin' || Boolean(ending)}>
       <ChoiceRow
@@ -67,9 +67,9 @@ export function GoalOptions({ live }: { live: LiveForm<'target'> }) {
         options={GOAL_KINDS}
         names={goalChoices}
         value={goalKind}
-        onChange={(option) => edit({ goalKind: option })}
+        onChange={(option) => editForm({ goalKind: option })}
       />
-      <EndingChips value={ending} format={format} onChange={(option) => edit({ ending: option })} />
+      <EndingChips value={ending} format={format} onChange={(option) => editForm({ ending: option })} />
     </Fold>
   );
 }

@@ -4,7 +4,7 @@ import { marginCalculator } from '@/logic/calculators/margin';
 import { FEE_KINDS } from '@/logic/records/inputs';
 import { recommendPrice } from '@/logic/sale/recommend';
 import { useWorkspace } from '@/state/hooks';
-import { type LiveForm, useFormSnapshot } from '@/state/useForm';
+import { type CalculatorFormStore, useFormSnapshot } from '@/state/useForm';
 import { formText, frameText } from '@/wording/calculators';
 import { labels, targetFeeLabels } from '@/wording/fields';
 import { targetText } from '@/wording/results';
@@ -19,13 +19,13 @@ import { useCarry } from './useCarry';
 const SHOWN_FEES = ['platform'] as const;
 const FOLDED_FEES = FEE_KINDS.filter((kind) => kind !== 'platform');
 
-function OptionalFees({ live }: { live: LiveForm<'target'> }) {
-  const { reading } = useFormSnapshot(live);
-  const target = reading.inputs && recommendPrice(reading.inputs, live.format.decimals);
+function OptionalFees({ formStore }: { formStore: CalculatorFormStore<'target'> }) {
+  const { reading } = useFormSnapshot(formStore);
+  const target = reading.inputs && recommendPrice(reading.inputs, formStore.format.decimals);
   return (
     <FoldedFees
       title={formText.moreFees}
-      live={live}
+      formStore={formStore}
       kinds={FOLDED_FEES}
       order={target?.kind === 'found' ? target.order : null}
     />
@@ -33,13 +33,13 @@ function OptionalFees({ live }: { live: LiveForm<'target'> }) {
 }
 
 export function TargetScreen() {
-  const live = useCalculator('target');
-  const { format, demandInputs } = live;
+  const formStore = useCalculator('target');
+  const { format, requireInputs } = formStore;
   const { toasts } = useWorkspace();
   const carry = useCarry(format);
 
   function openInMargin() {
-    const inputs = demandInputs();
+    const inputs = requireInputs();
     if (!inputs) return;
     const found = recommendPrice(inputs, format.decimals);
     if (found.kind === 'found') carry('margin', marginCalculator.toForm(found.order, format));
@@ -47,16 +47,16 @@ export function TargetScreen() {
   }
 
   return (
-    <CalculatorFrame live={live}>
+    <CalculatorFrame formStore={formStore}>
       <Group>
-        <CostField live={live} label={labels.unitCost} />
-        <GoalField live={live} />
-        <FeeFields live={live} kinds={SHOWN_FEES} names={targetFeeLabels} />
-        <VatFields live={live} />
-        <ProfileChips live={live} />
+        <CostField formStore={formStore} label={labels.unitCost} />
+        <GoalField formStore={formStore} />
+        <FeeFields formStore={formStore} kinds={SHOWN_FEES} names={targetFeeLabels} />
+        <VatFields formStore={formStore} />
+        <ProfileChips formStore={formStore} />
       </Group>
-      <OptionalFees live={live} />
-      <GoalOptions live={live} />
+      <OptionalFees formStore={formStore} />
+      <GoalOptions formStore={formStore} />
       <Footnote>{formText.targetNote}</Footnote>
       <ButtonRow>
         <Button label={frameText.openInMargin} onPress={openInMargin} />

@@ -1,6 +1,6 @@
 import { ChoiceRow } from '@/components/fields/ChoiceRow';
 import { Group } from '@/components/layout/Card';
-import { type LiveForm, useFormValue } from '@/state/useForm';
+import { type CalculatorFormStore, useFormValue } from '@/state/useForm';
 import { labels, vatChoices } from '@/wording/fields';
 import { CalculatorFrame } from './CalculatorFrame';
 import { NumberField } from './SaleFields';
@@ -8,8 +8,8 @@ import { useCalculator } from './useCalculator';
 
 const DIRECTIONS = ['net', 'gross'] as const;
 
-function DirectionField({ live }: { live: LiveForm<'vat'> }) {
-  const direction = useFormValue(live, ({ form }) => form.amountIs);
+function DirectionField({ formStore }: { formStore: CalculatorFormStore<'vat'> }) {
+  const direction = useFormValue(formStore, ({ form }) => form.amountIs);
   return (
     <ChoiceRow
       quiet
@@ -17,19 +17,19 @@ function DirectionField({ live }: { live: LiveForm<'vat'> }) {
       options={DIRECTIONS}
       names={vatChoices}
       value={direction}
-      onChange={(amountIs) => live.edit({ amountIs })}
+      onChange={(amountIs) => formStore.editForm({ amountIs })}
     />
   );
 }
 
 export function VatScreen() {
-  const live = useCalculator('vat');
+  const formStore = useCalculator('vat');
   return (
-    <CalculatorFrame live={live}>
+    <CalculatorFrame formStore={formStore}>
       <Group>
-        <NumberField live={live} name="amount" label={labels.amount} isMoney />
-        <NumberField live={live} name="vatRate" label={labels.vatRate} unit="%" />
-        <DirectionField live={live} />
+        <NumberField formStore={formStore} name="amount" label={labels.amount} isMoney />
+        <NumberField formStore={formStore} name="vatRate" label={labels.vatRate} unit="%" />
+        <DirectionField formStore={formStore} />
       </Group>
     </CalculatorFrame>
   );

@@ -32,9 +32,9 @@ function PlatformComparison() {
   const { toasts } = useWorkspace();
   const profiles = useStored('profiles');
   const hasSavedItems = useStored('calculations').length > 0;
-  const live = useForm('margin', undefined, 'comparison');
-  const { format, edit } = live;
-  const { form, reading } = useFormSnapshot(live);
+  const formStore = useForm('margin', undefined, 'comparison');
+  const { format, editForm } = formStore;
+  const { form, reading } = useFormSnapshot(formStore);
   const [productName, setProductName] = useState<string>();
   const [ticked, setTicked] = useState<string[] | null>(null);
   const [sheet, setSheet] = useState<'product' | 'profile' | null>(null);
@@ -54,7 +54,7 @@ function PlatformComparison() {
 
   function takeProduct(item: Calculation) {
     const order = orderOf(item, format.decimals);
-    if (order) edit(marginCalculator.toForm(withoutPlatformFees(order), format));
+    if (order) editForm(marginCalculator.toForm(withoutPlatformFees(order), format));
     setProductName(item.name);
   }
 
@@ -69,19 +69,19 @@ function PlatformComparison() {
         {hasSavedItems && (
           <ListRow label={text.selectSaved} detail={productName} onPress={() => setSheet('product')} />
         )}
-        <NumberField live={live} name="price" label={labels.price} isMoney />
-        <CostField live={live} label={labels.cost} />
+        <NumberField formStore={formStore} name="price" label={labels.price} isMoney />
+        <CostField formStore={formStore} label={labels.cost} />
       </Group>
       <FoldedFees
         title={text.otherCosts}
-        live={live}
+        formStore={formStore}
         kinds={KEPT_FEES}
         order={reading.inputs}
         alsoFilled={Boolean(form.vatRate || form.discount) || form.quantity !== '1'}
       >
-        <QuantityField live={live} />
-        <DiscountField live={live} />
-        <VatFields live={live} />
+        <QuantityField formStore={formStore} />
+        <DiscountField formStore={formStore} />
+        <VatFields formStore={formStore} />
       </FoldedFees>
       <Group title={text.platforms} note={text.replaced}>
         {profiles.map((profile) => (

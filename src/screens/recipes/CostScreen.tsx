@@ -18,8 +18,8 @@ import { RecipeLines } from './RecipeLines';
 import { SourcePicker } from './SourcePicker';
 
 export function CostScreen() {
-  const live = useCalculator('cost');
-  const { item, slot, isEdited, format, edit, demandInputs } = live;
+  const formStore = useCalculator('cost');
+  const { item, draftKey, isEdited, format, editForm, requireInputs } = formStore;
   const { toasts } = useWorkspace();
   const carry = useCarry(format);
   const [picking, setPicking] = useState(false);
@@ -27,21 +27,22 @@ export function CostScreen() {
   const sourceId = isEdited ? undefined : item?.id;
 
   function runIfBelowLineLimit(addLine: () => void) {
-    if (live.getSnapshot().form.lines.length < MOST_LINES) addLine();
+    if (formStore.getSnapshot().form.lines.length < MOST_LINES) addLine();
     else toasts.fail(recipeText.tooManyLines);
   }
 
-  const addBlank = () => edit(({ lines }) => ({ lines: [...lines, blankLine(nextLineId(lines), format)] }));
+  const addBlank = () =>
+    editForm(({ lines }) => ({ lines: [...lines, blankLine(nextLineId(lines), format)] }));
 
   function addPicked(line: LineForm) {
     setPicking(false);
-    edit(({ lines }) => ({
+    editForm(({ lines }) => ({
       lines: [...lines.filter((other) => !isUntouched(other)), { ...line, id: nextLineId(lines) }],
     }));
   }
 
   function passOn(type: (typeof COST_TAKERS)[number]) {
-    const inputs = demandInputs();
+    const inputs = requireInputs();
     if (!inputs) return;
     const cost = carriedUnitCost(inputs, format.decimals);
     if (cost === null) toasts.fail(recipeText.costTooLong);
@@ -49,17 +50,17 @@ export function CostScreen() {
   }
 
   return (
-    <CalculatorFrame live={live}>
+    <CalculatorFrame formStore={formStore}>
       <Group>
         <NumberField
-          live={live}
+          formStore={formStore}
           name="yield"
           label={labels.batchYield}
           hint={recipeText.yieldHint}
           placeholder=""
         />
       </Group>
-      <RecipeLines key={slot} live={live} />
+      <RecipeLines key={draftKey} formStore={formStore} />
       <ButtonRow>
         <Button icon="add" label={recipeText.addLine} onPress={() => runIfBelowLineLimit(addBlank)} />
         <Button

@@ -26,10 +26,10 @@ export interface LineFieldsProps {
   line: LineForm;
   position: number;
   format: Formatter;
-  edit: EditForm<RecipeForm>;
+  editForm: EditForm<RecipeForm>;
 }
 
-export function LineFields({ line, position, format, edit }: LineFieldsProps) {
+export function LineFields({ line, position, format, editForm }: LineFieldsProps) {
   const card = useCardStyles();
   const { records, toasts } = useWorkspace();
   const recipe = useSavedItem(line.sourceId);
@@ -40,15 +40,15 @@ export function LineFields({ line, position, format, edit }: LineFieldsProps) {
   const lineId = line.id;
 
   const change = (fields: Partial<LineForm>) =>
-    edit(({ lines }) => ({
+    editForm(({ lines }) => ({
       lines: lines.map((other) => (other.id === lineId ? editLine(other, fields) : other)),
     }));
 
   function remove() {
-    edit(({ lines }) => ({ lines: lines.filter(({ id }) => id !== lineId) }));
+    editForm(({ lines }) => ({ lines: lines.filter(({ id }) => id !== lineId) }));
     if (isUntouched(line)) return;
     const undo = () =>
-      edit(({ lines }) => ({
+      editForm(({ lines }) => ({
         lines: [
           ...lines.slice(0, position - 1),
           { ...line, id: nextLineId(lines) },

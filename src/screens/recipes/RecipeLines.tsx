@@ -12,7 +12,7 @@ import { costRecipe } from '@/logic/recipes/costing';
 import { readLine } from '@/logic/recipes/lineForm';
 import type { LineForm } from '@/logic/records/forms';
 import type { RecipeInputs } from '@/logic/records/inputs';
-import { type LiveForm, useFormSnapshot } from '@/state/useForm';
+import { type CalculatorFormStore, useFormSnapshot } from '@/state/useForm';
 import { recipeText } from '@/wording/recipes';
 import { LineFields, type LineFieldsProps } from './LineFields';
 
@@ -32,8 +32,8 @@ interface RecipeLineProps extends LineFieldsProps {
 }
 
 const RecipeLine = memo(function RecipeLine(props: RecipeLineProps) {
-  const { line, position, format, edit, costText, defaultExpanded } = props;
-  const card = useCardStyles();
+  const { line, position, format, editForm, costText, defaultExpanded } = props;
+  const cardStyles = useCardStyles();
   const [isExpanded, setExpanded] = useState(defaultExpanded);
   // A blank or invalid field is never hidden.
   if (!isExpanded && !isLineComplete(line, position, format)) setExpanded(true);
@@ -43,8 +43,12 @@ const RecipeLine = memo(function RecipeLine(props: RecipeLineProps) {
   if (!isExpanded) {
     return (
       <Card>
-        <Tap aria-expanded={false} onPress={() => setExpanded(true)} style={[card.row, card.line]}>
-          <View style={[card.spread, card.grow]}>
+        <Tap
+          aria-expanded={false}
+          onPress={() => setExpanded(true)}
+          style={[cardStyles.row, cardStyles.line]}
+        >
+          <View style={[cardStyles.spread, cardStyles.grow]}>
             <RowTitle>{line.name.trim() || positionLabel}</RowTitle>
             <Words testID={testID} size="body" ink="secondary" figure>
               {costText ?? NO_FIGURE}
@@ -56,11 +60,11 @@ const RecipeLine = memo(function RecipeLine(props: RecipeLineProps) {
     );
   }
   return (
-    <View role="group" aria-label={positionLabel} style={card.group}>
-      <Words testID={testID} size="note" ink="secondary" strong figure style={card.caption}>
+    <View role="group" aria-label={positionLabel} style={cardStyles.group}>
+      <Words testID={testID} size="note" ink="secondary" strong figure style={cardStyles.caption}>
         {joinTexts([positionLabel, costText])}
       </Words>
-      <LineFields line={line} position={position} format={format} edit={edit} />
+      <LineFields line={line} position={position} format={format} editForm={editForm} />
     </View>
   );
 });
@@ -77,9 +81,9 @@ function formatLineCosts(recipe: RecipeInputs | null, format: Formatter): Map<st
   );
 }
 
-export function RecipeLines({ live }: { live: LiveForm<'cost'> }) {
-  const { format, edit } = live;
-  const { form, reading } = useFormSnapshot(live);
+export function RecipeLines({ formStore }: { formStore: CalculatorFormStore<'cost'> }) {
+  const { format, editForm } = formStore;
+  const { form, reading } = useFormSnapshot(formStore);
   const costTextsByLineId = formatLineCosts(reading.inputs, format);
   const [initialLines] = useState(() => new Set(form.lines));
 
@@ -91,7 +95,7 @@ export function RecipeLines({ live }: { live: LiveForm<'cost'> }) {
       costText={costTextsByLineId.get(line.id)}
       defaultExpanded={initialLines.size <= MAX_EXPANDED_LINE_COUNT || !initialLines.has(line)}
       format={format}
-      edit={edit}
+      editForm={editForm}
     />
   ));
 }

@@ -80,9 +80,9 @@ function Preview({ report }: { report: Report | null | undefined }) {
 }
 
 function FormPreview({ type, item }: { type: CalculatorType; item?: Calculation }) {
-  const live = useForm(type, item);
-  const { inputs } = useFormSnapshot(live).reading;
-  return <Preview report={inputs && calculatorReport(type, inputs, live.format, item?.name)} />;
+  const formStore = useForm(type, item);
+  const { inputs } = useFormSnapshot(formStore).reading;
+  return <Preview report={inputs && calculatorReport(type, inputs, formStore.format, item?.name)} />;
 }
 
 /** With `type`, reports that calculator's form as it stands; with only `id`, the saved item. */
