@@ -36,8 +36,8 @@ export function useForm<Type extends CalculatorType>(
   const pricesIncludeVat = useSetting('pricesIncludeVat');
   const item = savedItem?.type === type ? savedItem : undefined;
   const draftKey = item?.id ?? newFormDraftKey;
-  const isEdited = useStore(drafts.store, (draftsBySlot) => draftsBySlot[draftKey]?.type === type);
-  const draftCurrency = useStore(drafts.store, (draftsBySlot) => draftsBySlot[draftKey]?.currency);
+  const isEdited = useStore(drafts.store, (draftsByKey) => draftsByKey[draftKey]?.type === type);
+  const draftCurrency = useStore(drafts.store, (draftsByKey) => draftsByKey[draftKey]?.currency);
   const format = useFormatter(item?.currency ?? draftCurrency);
 
   const formStore = useMemo(() => {
