@@ -10,8 +10,8 @@ const CLEARANCE = { above: 72, below: 36 };
 
 export const listLayout = StyleSheet.create({
   column: { width: '100%', maxWidth: size.column, alignSelf: 'center', padding: space.gutter },
-  // flex-start leaves the column's height automatic, so a change in one card does not lay out the others again.
-  centringRow: { flexDirection: 'row', justifyContent: 'center', alignItems: 'flex-start' },
+  // In a row, the column's height is automatic, so a change in one card does not lay out the others again.
+  centringRow: { flexDirection: 'row', justifyContent: 'center' },
   spaced: { gap: space.gutter },
   viewport: { flexGrow: 1, flexShrink: 1 },
   pinned: { position: 'absolute', top: 0, left: 0, right: 0 },
