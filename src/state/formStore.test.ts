@@ -32,6 +32,12 @@ test('getSnapshot returns the same object until the form changes', async () => {
   expect(formStore.getSnapshot()).not.toBe(snapshot);
 });
 
+test('getOutcome returns the same object for one snapshot', async () => {
+  const { formStore } = await createVatFormStore();
+  const outcome = formStore.getSnapshot().getOutcome();
+  expect(formStore.getSnapshot().getOutcome()).toBe(outcome);
+});
+
 test('editing back to initialForm removes the draft', async () => {
   const { drafts, formStore } = await createVatFormStore();
   formStore.editForm({ amount: '1' });

@@ -1,6 +1,7 @@
 import { calculatorFor, type FormOf, type InputsOf } from '@/logic/calculators';
 import type { Formatter } from '@/logic/numbers/format';
 import { type FormReading, readForm } from '@/logic/numbers/formReader';
+import type { Outcome } from '@/logic/outcome/outcome';
 import type { CalculatorType } from '@/logic/records/data';
 import type { Draft } from '@/logic/records/forms';
 import type { Workspace } from './workspace';
@@ -10,6 +11,8 @@ export type EditForm<Form> = (change: Partial<Form> | ((form: Form) => Partial<F
 export interface FormSnapshot<Form, Inputs> {
   form: Form;
   reading: FormReading<Inputs>;
+  /** Computed on the first call, so the result card and the pinned result share one calculation. */
+  getOutcome(): Outcome;
 }
 
 export interface FormStore<Form, Inputs = unknown> {
@@ -30,6 +33,19 @@ interface FormStoreOptions<Type extends CalculatorType> {
   format: Formatter;
 }
 
+function createSnapshot<Type extends CalculatorType>(type: Type, form: FormOf<Type>, format: Formatter) {
+  const calculator = calculatorFor(type);
+  const reading = readForm(format, (reader) => calculator.read(form, reader));
+  let outcome: Outcome | undefined;
+
+  function getOutcome() {
+    outcome ??= calculator.describe(reading.inputs, format);
+    return outcome;
+  }
+
+  return { form, reading, getOutcome };
+}
+
 export function createFormStore<Type extends CalculatorType>({
   drafts,
   type,
@@ -47,9 +63,7 @@ export function createFormStore<Type extends CalculatorType>({
   function getSnapshot() {
     // getDraft has checked the draft's type, which TypeScript cannot narrow through the generic.
     const form = (getDraft()?.form ?? initialForm) as FormOf<Type>;
-    if (!snapshot || snapshot.form !== form) {
-      snapshot = { form, reading: readForm(format, (reader) => calculatorFor(type).read(form, reader)) };
-    }
+    if (!snapshot || snapshot.form !== form) snapshot = createSnapshot(type, form, format);
     return snapshot;
   }
 

@@ -4,7 +4,7 @@ import { Button, ButtonRow, TextButton } from '@/components/layout/Buttons';
 import { Notice } from '@/components/layout/Notice';
 import { PinnedResult } from '@/components/results/PinnedResult';
 import { ResultCard } from '@/components/results/ResultCard';
-import { calculatorFor, type InputsOf } from '@/logic/calculators';
+import type { InputsOf } from '@/logic/calculators';
 import type { CalculatorType } from '@/logic/records/data';
 import { calculatorReport } from '@/logic/report/report';
 import { useWorkspace } from '@/state/hooks';
@@ -23,14 +23,13 @@ interface FormResultProps<Type extends CalculatorType> {
 }
 
 function FormResultCard<Type extends CalculatorType>({ formStore, actions }: FormResultProps<Type>) {
-  const { reading } = useFormSnapshot(formStore);
-  const outcome = calculatorFor(formStore.type).describe(reading.inputs, formStore.format);
-  return <ResultCard outcome={outcome} prompt={nextStep(reading)} actions={actions} />;
+  const { reading, getOutcome } = useFormSnapshot(formStore);
+  return <ResultCard outcome={getOutcome()} prompt={nextStep(reading)} actions={actions} />;
 }
 
 function FormPinnedResult<Type extends CalculatorType>({ formStore }: FormResultProps<Type>) {
-  const { reading } = useFormSnapshot(formStore);
-  return <PinnedResult outcome={calculatorFor(formStore.type).describe(reading.inputs, formStore.format)} />;
+  const { getOutcome } = useFormSnapshot(formStore);
+  return <PinnedResult outcome={getOutcome()} />;
 }
 
 interface Props<Type extends CalculatorType> {
